@@ -1,0 +1,9 @@
+printWidth: 100
+plugins:
+  - "@trivago/prettier-plugin-sort-imports"
+importOrder:
+  - "^@/"
+  - "^[./]"
+importOrderSeparation: true
+importOrderSideEffects: false
+importOrderSortSpecifiers: true
