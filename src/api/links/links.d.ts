@@ -1,0 +1,3 @@
+export type OpenInBrowser = (url: string) => Promise<void>;
+
+export const openInBrowser: OpenInBrowser;

@@ -1,0 +1,3 @@
+import type { StreamingFetch } from "@/core/preview/download";
+
+export const streamingFetch: StreamingFetch;

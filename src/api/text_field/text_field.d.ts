@@ -1,0 +1,15 @@
+import type { TextInput, TextInputChangeEvent } from "react-native";
+
+import type { TextState } from "@/core/notes/text_commands";
+
+/** The only way that the app reads or writes the note's body field, which owns its text. */
+export interface TextFieldAdapter {
+  readChange(event: TextInputChangeEvent): TextState;
+  /** The selection now, where the platform can tell without an event. */
+  readSelection(field: TextInput): TextState["selection"] | null;
+  write(field: TextInput, state: TextState): void;
+}
+
+export type CreateTextFieldAdapter = () => TextFieldAdapter;
+
+export const createTextFieldAdapter: CreateTextFieldAdapter;

@@ -1,0 +1,96 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  type Theme,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactElement, useContext, useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { CaptureQueue } from "@/components/capture/capture_queue";
+import { LabelManager } from "@/components/categories/label_manager";
+import { NoteEditor } from "@/components/editor/note_editor";
+import { NoteReader } from "@/components/notes/note_reader";
+import { PhotoViewer } from "@/components/photos/photo_viewer";
+import type { RootRoutes } from "@/config/routes";
+import { useNotebook } from "@/hooks/notebook/use_notebook";
+import { currentNotebook } from "@/stores/notebook/notebook_store";
+import { answerQuestion } from "@/stores/ui/question_store";
+import { PALETTES, type Scheme } from "@/theme/palette";
+import { SchemeContext } from "@/theme/scheme_context";
+
+import { restoredState } from "./restored_state";
+import { TabNavigator } from "./tab_navigator";
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+function navigationTheme(scheme: Scheme): Theme {
+  const { accent, screen, header, text, separator } = PALETTES[scheme];
+  const colors = {
+    primary: accent,
+    background: screen,
+    card: header,
+    text,
+    border: separator,
+    notification: accent,
+  };
+  return { ...DefaultTheme, dark: scheme === "dark", colors };
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const theme = navigationTheme(useContext(SchemeContext));
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const [initialState] = useState(() => restoredState(currentNotebook()));
+
+  const newestShareId = useNotebook((notebook) => notebook.shares.list().slice(-1)[0]?.id);
+  const showWaitingShare = (): void => {
+    const isWaiting = currentNotebook().shares.list().length > 0;
+    if (!isWaiting || !navigation.isReady() || navigation.getCurrentRoute()?.name === "Capture")
+      return;
+    answerQuestion(null);
+    Keyboard.dismiss();
+    navigation.dispatch(StackActions.push("Capture"));
+  };
+  const onShare = useEffectEvent(showWaitingShare);
+  useEffect(() => onShare(), [newestShareId]);
+
+  // No screen is a native modal, which on iOS would cover the sheets and the toast.
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      initialState={initialState}
+      onReady={showWaitingShare}
+      documentTitle={{ formatter: () => t("appName") }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="NoteDetail">
+          {({ route }) => <NoteReader {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="NoteEditor">
+          {({ route }) => <NoteEditor {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="Labels">
+          {({ route }) => <LabelManager {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="PhotoViewer" options={{ animation: "fade", gestureEnabled: false }}>
+          {({ route }) => <PhotoViewer {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen
+          name="Capture"
+          component={CaptureQueue}
+          options={{
+            animation: "slide_from_bottom",
+            animationDuration: 200,
+            gestureEnabled: false,
+          }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,65 @@
+import { AppState } from "react-native";
+
+import { watchConnection } from "@/api/network/connection";
+import { scratch } from "@/api/scratch/scratch";
+import { shares } from "@/api/shares/shares";
+import { acceptShare, forgetSourceApp } from "@/stores/capture/capture_actions";
+import { flushDrafts } from "@/stores/drafts/draft_writer";
+import { notebookStore, openNotebook } from "@/stores/notebook/notebook_store";
+import { connectionStore, previews } from "@/stores/previews/preview_store";
+import { applyLanguage } from "@/stores/settings/language";
+
+const HOUSEKEEPING_AFTER_MS = 1_500;
+
+let opening: Promise<void> | null = null;
+let isListening = false;
+
+function catchUpOnPreviews(): void {
+  if (notebookStore.getState().phase === "open") void previews().catchUp();
+}
+
+function tidy(): void {
+  const { phase, opened } = notebookStore.getState();
+  if (phase === "open") void opened?.tidy();
+}
+
+function listenToDevice(): void {
+  scratch.clear();
+  watchConnection((isOnline) => {
+    const hasReturned = isOnline && !connectionStore.getState().isOnline;
+    connectionStore.setState({ isOnline });
+    if (hasReturned) catchUpOnPreviews();
+  });
+  AppState.addEventListener("change", (state) => {
+    if (state === "active") {
+      applyLanguage();
+      catchUpOnPreviews();
+      return;
+    }
+    flushDrafts();
+    if (state !== "background") return;
+    forgetSourceApp();
+    tidy();
+  });
+  shares.listen(acceptShare);
+}
+
+async function open(): Promise<void> {
+  applyLanguage();
+  if (!(await openNotebook(flushDrafts))) return;
+  applyLanguage();
+  // Only now, because a share needs an open notebook to be written down in.
+  if (!isListening) listenToDevice();
+  isListening = true;
+  notebookStore.setState({ phase: "open" });
+  setTimeout(() => {
+    catchUpOnPreviews();
+    tidy();
+  }, HOUSEKEEPING_AFTER_MS);
+}
+
+/** Safe to call again: Android can mount a second React tree, and a blocked start can be retried. */
+export function startUp(): void {
+  if (notebookStore.getState().phase === "open") return;
+  opening ??= open().finally(() => (opening = null));
+}

@@ -1,0 +1,46 @@
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { Column } from "@/components/ui/stacks";
+import { Text } from "@/components/ui/text";
+import { toastStore } from "@/stores/ui/toast_store";
+import { GUTTER } from "@/theme/metrics";
+
+export function Toast(): ReactElement {
+  const message = useStore(toastStore, (state) => state.message);
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  // At the top, where neither the keyboard nor the main button is.
+  return (
+    <Column
+      role="status"
+      aria-live="polite"
+      pointerEvents="none"
+      position="absolute"
+      top={top + 8}
+      left={GUTTER}
+      right={GUTTER}
+      alignItems="center"
+    >
+      {message !== null && (
+        <Column
+          paddingHorizontal={18}
+          paddingVertical={11}
+          maxWidth="100%"
+          borderRadius="$sheet"
+          backgroundColor="$text"
+        >
+          <Text variant="callout" color="card" bold centered>
+            {message}
+          </Text>
+        </Column>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,125 @@
+import type { ReactElement, ReactNode } from "react";
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  get,
+  useController,
+  useFormState,
+  useWatch,
+} from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { countCodePoints } from "@/core/text/length";
+import { describeProblem, formatCount } from "@/i18n/formats";
+import { useLanguage } from "@/i18n/i18n";
+
+import { Input, type InputProps } from "./input";
+import { Notice } from "./notice";
+import { Column } from "./stacks";
+import { Text } from "./text";
+
+const COUNTER_FROM = 0.9;
+
+export interface FieldPlace<Fields extends FieldValues, Values> {
+  control: Control<Fields, unknown, Values>;
+  name: FieldPathByValue<Fields, string>;
+}
+
+/** The text's length once it nears the limit, and null before. */
+function lengthNearLimit(text: string, limit: number): number | null {
+  if (text.length < limit * COUNTER_FROM) return null;
+  const length = countCodePoints(text);
+  return length < limit * COUNTER_FROM ? null : length;
+}
+
+export function FieldProblem<Fields extends FieldValues, Values>({
+  control,
+  name,
+}: FieldPlace<Fields, Values>): ReactElement | null {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control, name });
+  const error: { message?: string } | undefined = get(errors, name);
+  const message = describeProblem(error?.message, t);
+  return message ? <Notice message={message} /> : null;
+}
+
+/** Gives the input back exactly what it reported, so nothing is ever written while typing. */
+export function FormInput<Fields extends FieldValues, Values>({
+  control,
+  name,
+  ...props
+}: FieldPlace<Fields, Values> & InputProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Input
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      invalid={fieldState.invalid}
+      {...props}
+    />
+  );
+}
+
+export function FieldCounter<Fields extends FieldValues, Values>({
+  control,
+  name,
+  limit,
+}: FieldPlace<Fields, Values> & { limit: number }): ReactElement | null {
+  const language = useLanguage();
+  const length = useWatch({
+    control,
+    name,
+    compute: (text: string) => lengthNearLimit(text, limit),
+  });
+  if (length === null) return null;
+  const isOver = length > limit;
+  return (
+    <Text
+      variant="caption"
+      bold={isOver}
+      color={isOver ? "onWarningSoft" : "muted"}
+      style={{ textAlign: "right", flexShrink: 0 }}
+    >
+      {`${formatCount(length, language)} / ${formatCount(limit, language)}`}
+    </Text>
+  );
+}
+
+export function Labelled({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap={4}>
+      <Text variant="callout" color="muted" bold aria-hidden>
+        {label}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+export function FormField<Fields extends FieldValues, Values>({
+  limit,
+  children,
+  ...props
+}: FieldPlace<Fields, Values> & InputProps & { limit?: number }): ReactElement {
+  const { control, name, label } = props;
+  return (
+    <Labelled label={label}>
+      <FormInput {...props} />
+      {limit !== undefined && <FieldCounter control={control} name={name} limit={limit} />}
+      <FieldProblem control={control} name={name} />
+      {children}
+    </Labelled>
+  );
+}

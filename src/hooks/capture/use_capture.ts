@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { findSavedCopy } from "@/core/capture/share_edits";
+import { drop, put } from "@/core/notebook/edits";
+import { existingCategoryId, settingsOf } from "@/core/notebook/notebook";
+import type { Note, PendingShare } from "@/core/notebook/records";
+import { isBlank } from "@/core/text/length";
+import { useDraftWriter } from "@/hooks/drafts/use_draft_writer";
+import { showsNote, useAppNavigation, useScreenExits } from "@/hooks/navigation/use_app_navigation";
+import { discardCapture, forgetSourceApp, saveCapture } from "@/stores/capture/capture_actions";
+import { commit, currentNotebook } from "@/stores/notebook/notebook_store";
+import { ask, confirmDiscard } from "@/stores/ui/question_store";
+
+interface CaptureState {
+  categoryId: string | null;
+  ownWords: string;
+  savedCopy: Note | undefined;
+  chooseCategory(id: string | null): void;
+  type(ownWords: string): void;
+  save(): Promise<void>;
+  cancel(): Promise<void>;
+  openSavedCopy(): void;
+}
+
+export function useCapture(share: PendingShare): CaptureState {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const exits = useScreenExits();
+  const writer = useDraftWriter();
+  const [ownWords, setOwnWords] = useState(share.ownWords);
+  const [savedCopy] = useState(() => findSavedCopy(currentNotebook().notes.list(), share));
+  const [categoryId, setCategoryId] = useState(() => {
+    const notebook = currentNotebook();
+    return existingCategoryId(
+      notebook,
+      share.categoryId === undefined ? settingsOf(notebook).lastCategoryId : share.categoryId,
+    );
+  });
+
+  const keep = (choices: Pick<PendingShare, "ownWords" | "categoryId">): void =>
+    writer.schedule(() => {
+      // Read afresh, because the preview may have arrived since.
+      const waiting = currentNotebook().shares.get(share.id);
+      return waiting ? [put("shares", { ...waiting, ...choices })] : [];
+    });
+
+  const openSavedCopy = (): void => {
+    if (!savedCopy) return;
+    const { id } = savedCopy;
+    forgetSourceApp();
+    // The user's own words keep the share waiting underneath.
+    const isDone = isBlank(ownWords);
+    const editor = navigation
+      .getState()
+      .routes.find((route) => route.name === "NoteEditor" && showsNote(route, id));
+    if (isDone && currentNotebook().shares.list().length === 1) exits.closeToNote(id);
+    else if (!editor) navigation.push("NoteDetail", { id });
+    if (isDone) void commit([drop("shares", share.id)]);
+  };
+  const save = async (): Promise<void> => {
+    const answer = savedCopy
+      ? await ask({
+          title: t("capture.duplicate"),
+          choices: [
+            { answer: "save", label: t("capture.saveAgain"), testID: "capture-save-again" },
+            { answer: "open", label: t("capture.openSaved"), look: "secondary" },
+          ],
+        })
+      : "save";
+    if (answer === "open") openSavedCopy();
+    if (answer === "save") await saveCapture(share.id, categoryId);
+  };
+  return {
+    categoryId,
+    ownWords,
+    savedCopy,
+    chooseCategory(id) {
+      setCategoryId(id);
+      keep({ ownWords, categoryId: id });
+    },
+    type(text) {
+      setOwnWords(text);
+      keep({ ownWords: text, categoryId });
+    },
+    save,
+    async cancel() {
+      if (isBlank(ownWords) || (await confirmDiscard())) await discardCapture(share.id);
+    },
+    openSavedCopy,
+  };
+}

@@ -1,0 +1,78 @@
+import type { TextInput, TextInputChangeEvent } from "react-native";
+import { createStore } from "zustand/vanilla";
+
+import { createTextFieldAdapter } from "@/api/text_field/text_field";
+import type { TextSelection } from "@/core/notebook/records";
+import { EditHistory } from "@/core/notes/edit_history";
+import { type TextState, continueList } from "@/core/notes/text_commands";
+
+/** The body field owns its text. This follows it, and writes to it only for a command. */
+export class BodyController {
+  readonly undoState = createStore(() => ({ canUndo: false, canRedo: false }));
+  private readonly adapter = createTextFieldAdapter();
+  private readonly history = new EditHistory();
+  private field: TextInput | null = null;
+
+  constructor(
+    private state: TextState,
+    private readonly onText: (text: string) => void,
+  ) {}
+
+  readonly attach = (field: TextInput | null): void => {
+    this.field = field;
+  };
+
+  get selection(): TextSelection {
+    return (this.field && this.adapter.readSelection(this.field)) ?? this.state.selection;
+  }
+
+  /** Focuses the field with the caret where it was left. */
+  resume(): void {
+    if (this.field) this.adapter.write(this.field, this.state);
+  }
+
+  handleChange(event: TextInputChangeEvent): void {
+    const before = this.state;
+    const typed = this.adapter.readChange(event);
+    // iOS moves the caret before it reports the text, so the old caret is worked out from the new.
+    const caret = Math.max(0, typed.selection.start - (typed.text.length - before.text.length));
+    this.history.recordTyping(
+      { text: before.text, selection: { start: caret, end: caret } },
+      Date.now(),
+    );
+    const continued = continueList(before.text, typed);
+    if (continued) this.write(continued);
+    else this.follow(typed);
+  }
+
+  handleSelection(selection: TextSelection): void {
+    this.state = { ...this.state, selection };
+  }
+
+  run(command: (state: TextState) => TextState): void {
+    const before = this.current();
+    const after = command(before);
+    if (after.text !== before.text) this.history.recordCommand(before);
+    this.write(after);
+  }
+
+  step(direction: "undo" | "redo"): void {
+    const state = this.history[direction](this.current());
+    if (state) this.write(state);
+  }
+
+  private current(): TextState {
+    return { text: this.state.text, selection: this.selection };
+  }
+
+  private write(state: TextState): void {
+    if (this.field) this.adapter.write(this.field, state);
+    this.follow(state);
+  }
+
+  private follow(state: TextState): void {
+    this.state = state;
+    this.undoState.setState({ canUndo: this.history.canUndo, canRedo: this.history.canRedo });
+    this.onText(state.text);
+  }
+}
