@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import type { NoteControl } from "@/hooks/editor/use_note_editor";
 import { useCategoryName } from "@/hooks/labels/use_labels";
 import type { PhotoIntake } from "@/stores/photos/photo_intake";
-import { GUTTER } from "@/theme/metrics";
+import { GUTTER, RADIUS } from "@/theme/metrics";
 
 const styles = StyleSheet.create({
   category: { flexShrink: 1, marginRight: 10 },
@@ -48,7 +48,7 @@ function CategoryButton({ control }: { control: NoteControl }): ReactElement {
           minHeight={36}
           paddingLeft={12}
           paddingRight={8}
-          borderRadius="$pill"
+          borderRadius={RADIUS.pill}
           backgroundColor="$accentSoft"
         >
           <Text variant="callout" color="onAccentSoft" bold numberOfLines={1}>

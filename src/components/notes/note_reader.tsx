@@ -9,6 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { Column, Row } from "@/components/ui/stacks";
 import { Tap } from "@/components/ui/tap";
 import { Highlighted, Span, Text } from "@/components/ui/text";
+import { KEYBOARD_SCROLLABLE } from "@/config/keyboard_focus";
 import type { Note } from "@/core/notebook/records";
 import { givenTitle } from "@/core/notes/note_summary";
 import type { Progress } from "@/core/notes/practice";
@@ -101,7 +102,7 @@ function OpenNote({ note, words }: { note: Note; words: readonly string[] }): Re
   return (
     <Screen>
       <NoteHeader note={note} />
-      <ScrollView ref={scroller} tabIndex={0}>
+      <ScrollView ref={scroller} tabIndex={KEYBOARD_SCROLLABLE}>
         <View ref={content} collapsable={false} style={styles.content} onLayout={onLayout}>
           <NoteTitle note={note} words={words} progress={view.progress} />
           <NoteBody

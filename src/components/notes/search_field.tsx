@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/buttons";
 import { Icon } from "@/components/ui/icon";
 import { Input } from "@/components/ui/input";
 import { Row } from "@/components/ui/stacks";
-import { GUTTER } from "@/theme/metrics";
+import { GUTTER, RADIUS } from "@/theme/metrics";
 
 const DEBOUNCE_MS = 150;
 
@@ -26,7 +26,7 @@ export function SearchField({ onSearch }: { onSearch(query: string): void }): Re
       marginBottom={4}
       paddingLeft={14}
       gap={8}
-      borderRadius="$card"
+      borderRadius={RADIUS.card}
       backgroundColor="$card"
     >
       <Icon name="search" color="muted" size={20} />

@@ -45,7 +45,7 @@ export function PhotoStrip({ photos, preparing, onRemove }: PhotoStripProps): Re
         </Row>
       )}
       {photos.map((photo, index) => (
-        <Row key={photo.id} borderRadius="$control" backgroundColor="$screen">
+        <Row key={photo.id} borderRadius={RADIUS.control} backgroundColor="$screen">
           <Picture path={photo.path} testID="editor-photo" style={styles.picture} />
           <Tap
             aria-label={t("photos.remove", { number: index + 1 })}

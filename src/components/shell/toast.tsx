@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { Column } from "@/components/ui/stacks";
 import { Text } from "@/components/ui/text";
 import { toastStore } from "@/stores/ui/toast_store";
-import { GUTTER } from "@/theme/metrics";
+import { GUTTER, RADIUS } from "@/theme/metrics";
 
 export function Toast(): ReactElement {
   const message = useStore(toastStore, (state) => state.message);
@@ -33,7 +33,7 @@ export function Toast(): ReactElement {
           paddingHorizontal={18}
           paddingVertical={11}
           maxWidth="100%"
-          borderRadius="$sheet"
+          borderRadius={RADIUS.sheet}
           backgroundColor="$text"
         >
           <Text variant="callout" color="card" bold centered>

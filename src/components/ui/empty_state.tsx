@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { RADIUS } from "@/theme/metrics";
+
 import { Icon, type IconName } from "./icon";
 import { Column, Row } from "./stacks";
 import { Text } from "./text";
@@ -17,7 +19,7 @@ export function EmptyState({ icon, message, children }: EmptyStateProps): ReactE
         width={80}
         height={80}
         justifyContent="center"
-        borderRadius="$pill"
+        borderRadius={RADIUS.pill}
         backgroundColor="$accentSoft"
       >
         <Icon name={icon} size={36} />

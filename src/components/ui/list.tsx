@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { KEYBOARD_SCROLLABLE } from "@/config/keyboard_focus";
 import { FLOATING_CLEARANCE, GUTTER, RADIUS } from "@/theme/metrics";
 import { usePalette } from "@/theme/scheme_context";
 
@@ -22,6 +23,7 @@ export function List<Item>(
   return (
     <FlashList
       contentContainerStyle={styles.content}
+      tabIndex={KEYBOARD_SCROLLABLE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_THE_DATA}
       {...props}

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { RADIUS } from "@/theme/metrics";
+
 import { Icon } from "./icon";
 import { Row } from "./stacks";
 import { Text } from "./text";
@@ -17,7 +19,7 @@ export function Notice({
       gap={8}
       paddingHorizontal={12}
       paddingVertical={8}
-      borderRadius="$control"
+      borderRadius={RADIUS.control}
       backgroundColor="$warningSoft"
     >
       <Icon name="warning" color="warning" size={18} />

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { RADIUS } from "@/theme/metrics";
+
 import { Column } from "./stacks";
 
 export function ProgressBar({
@@ -18,7 +20,7 @@ export function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={percent}
       height={8}
-      borderRadius="$pill"
+      borderRadius={RADIUS.pill}
       overflow="hidden"
       backgroundColor="$separator"
     >

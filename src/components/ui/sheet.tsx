@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Dialog } from "tamagui";
 
 import { useAndroidBack } from "@/hooks/navigation/use_android_back";
-import { COLUMN_WIDTH, GUTTER } from "@/theme/metrics";
+import { COLUMN_WIDTH, GUTTER, RADIUS } from "@/theme/metrics";
 import { usePalette } from "@/theme/scheme_context";
 
 import { Text } from "./text";
@@ -49,12 +49,14 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactElement 
             unstyled
             aria-label={title}
             onEscapeKeyDown={onDismiss}
+            position="relative"
+            zIndex={1}
             width="100%"
             maxWidth={COLUMN_WIDTH}
             flexShrink={1}
             paddingBottom={bottom}
-            borderTopLeftRadius="$sheet"
-            borderTopRightRadius="$sheet"
+            borderTopLeftRadius={RADIUS.sheet}
+            borderTopRightRadius={RADIUS.sheet}
             backgroundColor="$sheet"
             outlineWidth={0}
           >

@@ -9,7 +9,7 @@ const config = createTamagui({
   tokens: {
     space: { true: GUTTER },
     size: { true: TOUCH_TARGET },
-    radius: { ...RADIUS, true: RADIUS.control },
+    radius: { true: RADIUS.control },
     zIndex: { true: 0 },
   },
   settings: { disableSSR: true },

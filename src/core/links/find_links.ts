@@ -12,11 +12,11 @@ export interface FoundLink {
 
 // A link never runs past a space, a quote, CJK punctuation, a symbol or an emoji.
 const CANDIDATE =
-  /https?:\/\/[^\s<>"`\u00ab\u00bb\u2000-\u2bff\u3001-\u3004\u3008-\u303f\ud800-\udfff\ufe00-\ufe6f\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff64\ufffc]+/gi;
+  /https?:\/\/[^\s<>"`\u00ab\u00bb\u2000-\u2bff\u3001-\u3004\u3008-\u303f\ud800-\udfff\ufe10-\ufe6f\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff64\ufffc]+/gi;
 const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\uff66-\uff9f]/;
 // Japanese has no spaces. It belongs to the link where it starts a path segment or a value, or
 // follows a short prefix as in /7番アイアン. After a host, a token or a word it is the sentence.
-const ENDS_IN_HOST_OR_TOKEN = /^https?:\/\/[^/?#]+$|[\w-]{5}$|==$|=[\w-]+=$/i;
+const ENDS_IN_HOST_OR_TOKEN = /^https?:\/\/[^/?#]+$|[\w-]{4}[a-z\d]$|[\w-]{11}$|==$|=[\w-]+=$/i;
 const ENDS_IN_WORD = /[a-z\d)]$/i;
 const HIRAGANA = /[ぁ-ん]/;
 // Autolinker takes these for punctuation, but share tokens end in them.

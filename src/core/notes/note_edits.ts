@@ -40,7 +40,9 @@ export function saveNote(
   const stored = notebook.notes.get(id);
   const note = stored ?? blankNote(id, "manual");
   const opened = { ...base, url: base.url || null };
-  const merged = <Key extends "title" | "body" | "url" | "categoryId">(key: Key) =>
+  const merged = <Key extends "title" | "body" | "url" | "categoryId">(
+    key: Key,
+  ): Note[Key] | NoteValues[Key] =>
     stored && values[key] === opened[key] ? stored[key] : values[key];
 
   const url = merged("url");

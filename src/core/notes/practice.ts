@@ -90,7 +90,7 @@ export function nextPracticeBody(source: string, language: Language): string {
     .flatMap(({ start, end }) => drillsIn(lines.slice(start, end)))
     .map((line) => formatLine(withTick(line, false)));
 
-  const lastTime = results.length > 0 ? [`# ${headingText("last", language)}`, ...results] : [];
+  const lastTime = results.length > 0 ? [`# ${headingText("last", language)}`, ...results, ""] : [];
   return [...lastTime, templateBody("practice", language, drills.join("\n") || undefined)].join(
     "\n",
   );

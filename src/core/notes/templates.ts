@@ -45,7 +45,7 @@ export function templateName(id: TemplateId, language: Language): string {
 export function templateBody(id: TemplateId, language: Language, drills = "- [ ] "): string {
   return TEMPLATES[id].sections
     .map((role) => `# ${headingText(role, language)}\n${holdsChecklist(role) ? drills : ""}`)
-    .join("\n");
+    .join("\n\n");
 }
 
 /** Where writing starts in a template's body: the end of the line under its first heading. */

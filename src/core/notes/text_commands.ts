@@ -100,7 +100,9 @@ export function toggleBold(state: TextState): TextState {
   if (bold) {
     // At the end of bold words, the button means "go on in plain".
     if (selection.start === bold.end - mark) return withCaret(text, bold.end);
-    return replace(bold, text.slice(bold.start + mark, bold.end - mark));
+    const plain = replace(bold, text.slice(bold.start + mark, bold.end - mark));
+    if (selection.start < selection.end) return plain;
+    return withCaret(plain.text, Math.max(bold.start, selection.start - mark));
   }
   if (selection.start === selection.end) return toggleBoldAtCaret(text, selection.start);
 

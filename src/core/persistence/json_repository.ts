@@ -45,7 +45,10 @@ export class JsonRepository implements NotebookRepository {
   private sinceSnapshot: RecentChange[] = [];
   private sequence = 0;
 
-  constructor(private readonly files: FileStore) {}
+  constructor(
+    private readonly files: FileStore,
+    private readonly compactAtChanges = COMPACT_AT_CHANGES,
+  ) {}
 
   async load(): Promise<LoadedNotebook> {
     const names = (await this.files.list(FOLDER)).filter((name) => name !== TEMPORARY_NAME);
@@ -75,7 +78,7 @@ export class JsonRepository implements NotebookRepository {
 
   async compact(notebook: Notebook): Promise<void> {
     const edits = this.sinceSnapshot.reduce((sum, change) => sum + change.keys.length, 0);
-    if (this.sinceSnapshot.length >= COMPACT_AT_CHANGES || edits >= COMPACT_AT_EDITS) {
+    if (this.sinceSnapshot.length >= this.compactAtChanges || edits >= COMPACT_AT_EDITS) {
       await this.writeSnapshot(notebook);
     }
   }

@@ -5,23 +5,27 @@ import { EXCERPT_LENGTH } from "@/core/notes/note_summary";
 
 import { type Stretch, matchRanges, stretchesOf } from "./highlight";
 
-// Few enough that a match shows on the first line, in full-width text too.
-const LEAD_IN = 14;
+// Little enough that the match stays in sight. Full-width text takes twice the room.
+const LEAD_IN = 26;
+const FULL_WIDTH = /[\u3000-\uffff]/;
 const ELLIPSIS: Stretch = { text: "…", isMatch: false };
+
+function startBefore(text: string, match: number): number {
+  const leadIn = FULL_WIDTH.test(text.slice(Math.max(0, match - LEAD_IN), match))
+    ? LEAD_IN / 2
+    : LEAD_IN;
+  if (match <= leadIn) return 0;
+  // At a word where there is one, and never in the middle of an emoji.
+  const skipped = /^.*? |^[\udc00-\udfff]/.exec(text.slice(match - leadIn, match));
+  return match - leadIn + (skipped?.[0].length ?? 0);
+}
 
 function around(text: string, folded: string, words: readonly string[]): Stretch[] {
   const ranges = matchRanges(text, words, folded);
-  const first = ranges[0]?.start ?? 0;
-  if (first <= LEAD_IN * 1.5)
-    return stretchesOf(text, ranges, 0, Math.min(text.length, EXCERPT_LENGTH));
-
-  const lead = text.slice(first - LEAD_IN, first);
-  // Start at a word where there is one, and never in the middle of an emoji.
-  const from = first - LEAD_IN + (/^.*? |^[\udc00-\udfff]/.exec(lead)?.[0].length ?? 0);
-  return [
-    ELLIPSIS,
-    ...stretchesOf(text, ranges, from, Math.min(text.length, from + EXCERPT_LENGTH)),
-  ];
+  const from = startBefore(text, ranges[0]?.start ?? 0);
+  const stretches = stretchesOf(text, ranges, from, Math.min(text.length, from + EXCERPT_LENGTH));
+  if (from > 0) stretches.unshift(ELLIPSIS);
+  return stretches;
 }
 
 /**
