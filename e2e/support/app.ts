@@ -1,0 +1,104 @@
+import { type Page, test as base, expect } from "@playwright/test";
+
+import { notebookFiles, readBrowserFiles, writeBrowserFiles } from "../../tools/web/browser_files";
+import { type Site, serveBuild } from "../../tools/web/serve";
+import { FakeWeb } from "./fake_web";
+
+/** The app as a user drives it. Only what is on the screen in front can be found. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  id(testID: string) {
+    return this.page.getByTestId(testID).filter({ visible: true });
+  }
+
+  text(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole("button", { name, exact: true }).last();
+  }
+
+  chip(name: string) {
+    return this.page.getByRole("radio", { name, exact: true });
+  }
+
+  /** The rows' texts from top to bottom. The list recycles rows, so the page's order differs. */
+  rows() {
+    return this.id("note-row").evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((row) => row.textContent),
+    );
+  }
+
+  async open(edits = null, pictures = {}) {
+    if (edits) await writeBrowserFiles(this.page, { ...notebookFiles(edits), ...pictures });
+    await this.page.goto("/");
+  }
+
+  async share(content: { title?: string; text?: string; url?: string }) {
+    await this.page.goto(`/?${new URLSearchParams(content)}`);
+    await expect(this.id("capture-save")).toBeVisible();
+    await expect(this.page).toHaveURL("/");
+  }
+
+  async writeNote(body: string, title = "") {
+    await this.id("note-add").click();
+    await this.id("editor-title").fill(title);
+    await this.id("editor-body").fill(body);
+    await this.id("editor-save").click();
+    await expect(this.id("note-edit")).toBeVisible();
+  }
+
+  async choose(trigger: string, files) {
+    const chooser = this.page.waitForEvent("filechooser");
+    await this.id(trigger).click();
+    await (await chooser).setFiles(files);
+  }
+
+  async files(folder: string) {
+    const all = Object.entries(await readBrowserFiles(this.page));
+    return Object.fromEntries(all.filter(([path]) => path.startsWith(`${folder}/`)));
+  }
+
+  async waitForDisk(text: string) {
+    await expect
+      .poll(async () => Object.values(await this.files("notebook")).join())
+      .toContain(text);
+  }
+
+  async select(start: number, end = start) {
+    await this.id("editor-body").focus();
+    await this.id("editor-body").evaluate(
+      (area: HTMLTextAreaElement, range) => area.setSelectionRange(range[0], range[1]),
+      [start, end],
+    );
+  }
+}
+
+export const test = base.extend<{ app: App; web: FakeWeb }, { site: Site }>({
+  site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies
+    async ({}, use) => {
+      const site = await serveBuild(process.env.WEB_BUILD);
+      await use(site);
+      site.close();
+    },
+    { scope: "worker" },
+  ],
+  baseURL: ({ site }, use) => use(site.url),
+  web: [
+    async ({ context, site }, use) => use(await FakeWeb.around(context, site.url)),
+    { auto: true },
+  ],
+  app: async ({ page }, use) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+    await use(new App(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

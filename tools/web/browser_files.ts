@@ -1,0 +1,61 @@
+import type { Page } from "@playwright/test";
+
+import type { Edit } from "@/core/notebook/edits";
+import { applyEdit, newNotebook, tablesOf } from "@/core/notebook/notebook";
+import { encodeFile, fileName } from "@/core/persistence/stored_files";
+
+/** Stored files by path. Bytes are written as arrays of numbers. */
+export type BrowserFiles = Record<string, string | number[]>;
+
+/** Writes `changes` into the web build's file store, and returns what it holds if asked to. */
+async function withFiles(page: Page, changes: BrowserFiles | null): Promise<BrowserFiles> {
+  return page.evaluate(
+    (files) =>
+      new Promise<BrowserFiles>((resolve, reject) => {
+        const opening = indexedDB.open("golf-tip-notebook");
+        opening.onupgradeneeded = () => opening.result.createObjectStore("files");
+        opening.onsuccess = () => {
+          const transaction = opening.result.transaction("files", "readwrite");
+          const store = transaction.objectStore("files");
+          for (const [path, content] of Object.entries(files ?? {})) {
+            store.put(typeof content === "string" ? content : new Uint8Array(content), path);
+          }
+          const found: BrowserFiles = {};
+          const reading = files ? null : store.openCursor();
+          reading?.addEventListener("success", () => {
+            if (!reading.result) return;
+            const content = reading.result.value as string | Uint8Array;
+            found[String(reading.result.key)] =
+              typeof content === "string" ? content : Array.from(content);
+            reading.result.continue();
+          });
+          transaction.onerror = () => reject(transaction.error);
+          transaction.oncomplete = () => {
+            opening.result.close();
+            resolve(found);
+          };
+        };
+      }),
+    changes,
+  );
+}
+
+export function readBrowserFiles(page: Page): Promise<BrowserFiles> {
+  return withFiles(page, null);
+}
+
+/** Leaves the app first, since it must be the only writer while it runs. */
+export async function writeBrowserFiles(page: Page, files: BrowserFiles): Promise<void> {
+  await page.goto("/metadata.json");
+  await withFiles(page, files);
+}
+
+/** The files of a notebook that holds these records. */
+export function notebookFiles(edits: readonly Edit[]): Record<string, string> {
+  const notebook = newNotebook();
+  edits.forEach((edit) => applyEdit(notebook, edit));
+  const snapshot = encodeFile({ tables: tablesOf(notebook) });
+  return Object.fromEntries(
+    [1, 2].map((sequence) => [`notebook/${fileName({ sequence, kind: "snapshot" })}`, snapshot]),
+  );
+}
