@@ -188,9 +188,7 @@ test("notes are pinned, deleted after a question, and added under the chosen chi
   await app.id("note-pin").click();
   await app.id("back").click();
   await app.chip("All").click();
-  await expect
-    .poll(() => app.rows())
-    .toEqual([expect.stringMatching(/^Old/), expect.stringMatching(/^Land/)]);
+  await expect(app.id("note-row")).toHaveText([/^Old/, /^Land/]);
 
   await app.id("note-row").filter({ hasText: "Old" }).click();
   await app.id("note-delete").click();

@@ -1,5 +1,6 @@
 import { putNotes } from "../tests/support/records";
-import { notebookFiles, writeBrowserFiles } from "../tools/web/browser_files";
+import { notebookFiles } from "../tools/notebook_files";
+import { writeBrowserFiles } from "../tools/web/browser_files";
 import { App, expect, test } from "./support/app";
 
 const NEWEST = "notebook/00000002.snapshot.json";

@@ -1,6 +1,7 @@
 import { type Page, test as base, expect } from "@playwright/test";
 
-import { notebookFiles, readBrowserFiles, writeBrowserFiles } from "../../tools/web/browser_files";
+import { notebookFiles } from "../../tools/notebook_files";
+import { readBrowserFiles, writeBrowserFiles } from "../../tools/web/browser_files";
 import { type Site, serveBuild } from "../../tools/web/serve";
 import { FakeWeb } from "./fake_web";
 
@@ -22,15 +23,6 @@ export class App {
 
   chip(name: string) {
     return this.page.getByRole("radio", { name, exact: true });
-  }
-
-  /** The rows' texts from top to bottom. The list recycles rows, so the page's order differs. */
-  rows() {
-    return this.id("note-row").evaluateAll((rows) =>
-      rows
-        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-        .map((row) => row.textContent),
-    );
   }
 
   async open(edits = null, pictures = {}) {

@@ -20,3 +20,8 @@ export function localDay(date: Date = new Date()): string {
 export function noonOf(day: string): Date {
   return new Date(`${day}T12:00:00`);
 }
+
+/** Lets the screen draw and take taps in the middle of long work. */
+export function pause(): Promise<void> {
+  return new Promise((resume) => setTimeout(resume, 0));
+}

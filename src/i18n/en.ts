@@ -116,7 +116,6 @@ export const en = {
     bodyPlaceholder: "Write or dictate…",
     templates: "Start from a template",
     chooseCategory: "Category: {{category}}",
-    cannotSave: "{{field}}: {{problem}}",
     toolbar: "Formatting",
     check: "Checklist",
     bullet: "Bullet",
@@ -127,7 +126,6 @@ export const en = {
     redo: "Redo",
   },
   photos: {
-    add: "Add photos",
     pick: "Choose from library",
     paste: "Paste photo",
     numbered: "Photo {{number}} of {{total}}",
@@ -189,7 +187,6 @@ export const en = {
   },
   labels: {
     name: "Name",
-    rename: "Rename",
     edit: "Rename or delete {{name}}",
     drag: "Drag {{name}}",
     moveUp: "Move {{name}} up",

@@ -5,6 +5,7 @@ import { labelName } from "@/core/labels/built_ins";
 
 import specBackup from "../fixtures/spec_backup.json";
 import {
+  aJpeg,
   addNoteWithPhoto,
   contentsOf,
   exported,
@@ -215,4 +216,16 @@ test("a photo whose file is gone is counted, and the export still imports", asyn
   expect(contentsOf(await imported(await exported(store))).notes).toMatchObject([
     { body: "Kept", photoIds: [] },
   ]);
+});
+
+test("a photo larger than the writer's slices comes back byte for byte", async () => {
+  const store = await openWith();
+  const { photo } = await addNoteWithPhoto(store);
+  await store.files.write(
+    photo.path,
+    Uint8Array.from({ length: 200_001 }, (_, at) => aJpeg()[at] ?? at % 251),
+  );
+  expect(contentsOf(await imported(await exported(store))).photos).toEqual(
+    contentsOf(store).photos,
+  );
 });

@@ -11,7 +11,7 @@ import { SEEDED, openWith } from "../support/notebooks";
 import { aNote, aPreview, putNotes } from "../support/records";
 
 const find = (notes, query, category = ALL_CATEGORIES) =>
-  new NoteFinder().find(notes, queryWords(query), category);
+  new NoteFinder().find(notes, queryWords(query), category, Infinity);
 const marked = (stretches) =>
   stretches.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join("");
 function row(fields, query = "") {
@@ -37,18 +37,32 @@ test("the preview's title and site are searched, and the chip's hidden matches a
   expect(find(notes, "lag", null)).toEqual({ notes: [notes[1]], elsewhere: 1 });
 });
 
-test("a finder that remembers its last query answers as a fresh one does", () => {
+test("a finder that remembers its last query answers as a plain scan does", () => {
   const text = fc.string({ unit: fc.constantFrom(..."ab ﾊﾞは"), maxLength: 6 });
   fc.assert(
-    fc.property(fc.array(text), fc.array(text), (bodies, queries) => {
-      const notes = bodies.map((body) => aNote({ body }));
-      const finder = new NoteFinder();
-      for (const query of queries.flatMap((whole) =>
-        [...whole].map((_, end) => whole.slice(0, end + 1)),
-      )) {
-        expect(finder.find(notes, queryWords(query), ALL_CATEGORIES)).toEqual(find(notes, query));
-      }
-    }),
+    fc.property(
+      fc.array(text, { minLength: 20, maxLength: 40 }),
+      fc.array(text),
+      fc.integer({ min: 1, max: 8 }),
+      (bodies, queries, limit) => {
+        const notes = bodies.map((body) => aNote({ body }));
+        const finder = new NoteFinder();
+        for (const query of queries.flatMap((whole) =>
+          [...whole].map((_, end) => whole.slice(0, end + 1)),
+        )) {
+          const words = queryWords(query);
+          const scanned = notes.filter((note) =>
+            words.every((word) => note.searchText.includes(word)),
+          );
+          expect(finder.find(notes, words, ALL_CATEGORIES, limit).notes).toEqual(
+            scanned.slice(0, limit),
+          );
+          expect(finder.find(notes, words, ALL_CATEGORIES, limit + 2).notes).toEqual(
+            scanned.slice(0, limit + 2),
+          );
+        }
+      },
+    ),
     SEEDED,
   );
 });

@@ -1,9 +1,5 @@
 import type { Page } from "@playwright/test";
 
-import type { Edit } from "@/core/notebook/edits";
-import { applyEdit, newNotebook, tablesOf } from "@/core/notebook/notebook";
-import { encodeFile, fileName } from "@/core/persistence/stored_files";
-
 /** Stored files by path. Bytes are written as arrays of numbers. */
 export type BrowserFiles = Record<string, string | number[]>;
 
@@ -48,14 +44,4 @@ export function readBrowserFiles(page: Page): Promise<BrowserFiles> {
 export async function writeBrowserFiles(page: Page, files: BrowserFiles): Promise<void> {
   await page.goto("/metadata.json");
   await withFiles(page, files);
-}
-
-/** The files of a notebook that holds these records. */
-export function notebookFiles(edits: readonly Edit[]): Record<string, string> {
-  const notebook = newNotebook();
-  edits.forEach((edit) => applyEdit(notebook, edit));
-  const snapshot = encodeFile({ tables: tablesOf(notebook) });
-  return Object.fromEntries(
-    [1, 2].map((sequence) => [`notebook/${fileName({ sequence, kind: "snapshot" })}`, snapshot]),
-  );
 }

@@ -20,11 +20,15 @@ import type { PendingShare } from "@/core/notebook/records";
 import { useCapture } from "@/hooks/capture/use_capture";
 import { useCategoryName } from "@/hooks/labels/use_labels";
 import { useAndroidBack } from "@/hooks/navigation/use_android_back";
+import { useIsCramped } from "@/hooks/use_is_cramped";
 import { formatCount } from "@/i18n/formats";
 import { GUTTER } from "@/theme/metrics";
 
 // Far more than the lines shown, and far less than a share can hold.
 const SHOWN_CHARACTERS = 600;
+
+// Balances Cancel, so that the title is centred.
+const CANCEL_WIDTH = 72;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: 8, gap: 14 },
@@ -70,12 +74,13 @@ export function CaptureForm({
   const { categoryId, ownWords, savedCopy, chooseCategory, type, save, cancel, openSavedCopy } =
     useCapture(share);
   const savedIn = useCategoryName(savedCopy?.categoryId ?? null);
+  const isCramped = useIsCramped();
   const { isCut } = shareBody({ ...share, ownWords });
   useAndroidBack(cancel, useIsFocused());
   return (
     <Screen fitsKeyboard>
       <Header title={t("capture.title")} cancel={{ testID: "capture-cancel", onPress: cancel }}>
-        <Column flexShrink={1} width={72} />
+        {!isCramped && <Column width={CANCEL_WIDTH} />}
       </Header>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <SharedContent share={share} />

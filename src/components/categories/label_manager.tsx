@@ -14,6 +14,7 @@ import { type LabelTable, labelName } from "@/core/labels/built_ins";
 import { moveLabel } from "@/core/labels/label_edits";
 import type { Label } from "@/core/notebook/records";
 import { useNotebook } from "@/hooks/notebook/use_notebook";
+import { useIsCramped } from "@/hooks/use_is_cramped";
 import { commit, currentNotebook } from "@/stores/notebook/notebook_store";
 import { FLOATING_CLEARANCE, GUTTER } from "@/theme/metrics";
 
@@ -21,6 +22,8 @@ import { LabelSheet } from "./label_sheet";
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Pushes the arrows onto a line of their own.
+  wide: { minWidth: "78%" },
   content: { paddingHorizontal: GUTTER, paddingBottom: FLOATING_CLEARANCE },
 });
 
@@ -32,18 +35,23 @@ interface LabelRowProps extends CellPlace {
 
 function LabelRow({ label, onEdit, onMove, ...place }: LabelRowProps): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const startDrag = useReorderableDrag();
   const name = labelName(label, t("languageCode"));
   return (
     <Cell {...place}>
-      <Row testID="label-row" paddingVertical={3}>
+      <Row testID="label-row" paddingVertical={3} flexWrap="wrap" justifyContent="flex-end">
         <IconButton
           icon="grip"
           color="muted"
           label={t("labels.drag", { name })}
           onPressIn={startDrag}
         />
-        <Tap aria-label={t("labels.edit", { name })} style={styles.fill} onPress={onEdit}>
+        <Tap
+          aria-label={t("labels.edit", { name })}
+          style={[styles.fill, isCramped && styles.wide]}
+          onPress={onEdit}
+        >
           <Text>{name}</Text>
         </Tap>
         <IconButton

@@ -14,6 +14,7 @@ import { Tap } from "@/components/ui/tap";
 import { Text } from "@/components/ui/text";
 import type { NoteControl } from "@/hooks/editor/use_note_editor";
 import { useCategoryName } from "@/hooks/labels/use_labels";
+import { useIsCramped } from "@/hooks/use_is_cramped";
 import type { PhotoIntake } from "@/stores/photos/photo_intake";
 import { GUTTER, RADIUS } from "@/theme/metrics";
 
@@ -79,11 +80,14 @@ interface AttachmentsRowProps {
 /** Category, link and photos, in one row so that the body keeps the screen. */
 export function AttachmentsRow({ control, intake, preparing }: AttachmentsRowProps): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const photos = useWatch({ control, name: "photos" });
   return (
     <>
-      <Row paddingLeft={GUTTER} paddingRight={4}>
-        <CategoryButton control={control} />
+      <Row paddingLeft={GUTTER} paddingRight={4} flexWrap={isCramped ? "wrap" : "nowrap"}>
+        <Row flexShrink={1} width={isCramped ? "100%" : undefined}>
+          <CategoryButton control={control} />
+        </Row>
         <Icon name="link" color="muted" size={16} />
         <FormInput
           bare

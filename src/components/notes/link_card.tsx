@@ -8,6 +8,7 @@ import { Card, Column, Row } from "@/components/ui/stacks";
 import { Highlighted, Text } from "@/components/ui/text";
 import type { LinkPreview } from "@/core/notebook/records";
 import { highlighted } from "@/core/search/row_text";
+import { useIsCramped } from "@/hooks/use_is_cramped";
 import { usePalette } from "@/theme/scheme_context";
 
 const styles = StyleSheet.create({
@@ -27,13 +28,14 @@ export function LinkCard({ preview, words = [], compact, footnote }: LinkCardPro
   const { t } = useTranslation();
   const { accent } = usePalette();
   const { title, siteName, thumbnailPath, status } = preview;
+  const isCramped = useIsCramped();
   const subtitle = { ok: siteName, pending: t("link.loading"), failed: t("link.none") }[status];
   return (
     <Card>
       {thumbnailPath !== null && !compact && <Picture path={thumbnailPath} style={styles.wide} />}
       <Row gap={12} padding={14} minHeight={compact ? 100 : undefined}>
         <Column flex={1} gap={2}>
-          <Text variant="headline" numberOfLines={compact ? 2 : undefined}>
+          <Text variant="headline" numberOfLines={compact ? (isCramped ? 4 : 2) : undefined}>
             <Highlighted stretches={highlighted(title, words)} />
           </Text>
           <Text variant="callout" color="muted" numberOfLines={1}>
@@ -46,7 +48,9 @@ export function LinkCard({ preview, words = [], compact, footnote }: LinkCardPro
           )}
         </Column>
         {status === "pending" && <ActivityIndicator color={accent} aria-hidden />}
-        {thumbnailPath !== null && compact && <Picture path={thumbnailPath} style={styles.small} />}
+        {thumbnailPath !== null && compact && !isCramped && (
+          <Picture path={thumbnailPath} style={styles.small} />
+        )}
         {!compact && <Icon name="external" size={20} />}
       </Row>
     </Card>

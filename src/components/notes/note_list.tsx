@@ -18,6 +18,7 @@ import { noonOf } from "@/core/time";
 import { useLabelOptions } from "@/hooks/labels/use_labels";
 import { useAppNavigation } from "@/hooks/navigation/use_app_navigation";
 import { useNoteList } from "@/hooks/notes/use_note_list";
+import { useIsCramped } from "@/hooks/use_is_cramped";
 import { formatDate } from "@/i18n/formats";
 
 import { NoteRow } from "./note_row";
@@ -44,6 +45,7 @@ export function NoteList(): ReactElement {
   const navigation = useAppNavigation();
   const { entries, words, filter, hasUncategorized, elsewhere, search, choose, showMore } =
     useNoteList();
+  const isCramped = useIsCramped();
   const list = useRef<FlashListRef<ListEntry>>(null);
   useLayoutEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
@@ -90,6 +92,7 @@ export function NoteList(): ReactElement {
             <NoteRow
               note={item}
               words={words}
+              isCramped={isCramped}
               onOpen={open}
               isFirst={!isNote(entries[index - 1])}
               isLast={!isNote(entries[index + 1])}

@@ -23,7 +23,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 12,
   },
-  words: { flex: 1, gap: 2 },
+  stacked: { flexDirection: "column-reverse", alignItems: "stretch" },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   thumbnail: {
     width: 76,
     height: 57,
@@ -36,6 +37,7 @@ const styles = StyleSheet.create({
 interface NoteRowProps extends CellPlace {
   note: Note;
   words: readonly string[];
+  isCramped: boolean;
   onOpen(id: string): void;
 }
 
@@ -55,6 +57,7 @@ function Thumbnail({ note }: { note: Note }): ReactElement | null {
 export const NoteRow = memo(function NoteRow({
   note,
   words,
+  isCramped,
   onOpen,
   ...place
 }: NoteRowProps): ReactElement {
@@ -69,9 +72,13 @@ export const NoteRow = memo(function NoteRow({
   ].filter(Boolean);
   return (
     <Cell {...place}>
-      <Tap testID="note-row" style={styles.row} onPress={() => onOpen(note.id)}>
+      <Tap
+        testID="note-row"
+        style={[styles.row, isCramped && styles.stacked]}
+        onPress={() => onOpen(note.id)}
+      >
         <View style={styles.words}>
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="headline" numberOfLines={isCramped ? 4 : 2}>
             {title.length > 0 ? (
               <Highlighted stretches={title} />
             ) : (
@@ -79,7 +86,7 @@ export const NoteRow = memo(function NoteRow({
             )}
           </Text>
           {snippet.length > 0 && (
-            <Text variant="callout" numberOfLines={2}>
+            <Text variant="callout" numberOfLines={isCramped ? 4 : 2}>
               <Highlighted stretches={snippet} />
             </Text>
           )}

@@ -30,6 +30,7 @@ export function Toast(): ReactElement {
     >
       {message !== null && (
         <Column
+          testID="toast"
           paddingHorizontal={18}
           paddingVertical={11}
           maxWidth="100%"

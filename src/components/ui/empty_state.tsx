@@ -14,7 +14,13 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, message, children }: EmptyStateProps): ReactElement {
   return (
-    <Column alignItems="center" gap={16} paddingHorizontal={20} paddingVertical={40}>
+    <Column
+      testID="empty-state"
+      alignItems="center"
+      gap={16}
+      paddingHorizontal={20}
+      paddingVertical={40}
+    >
       <Row
         width={80}
         height={80}

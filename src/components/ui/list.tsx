@@ -6,6 +6,8 @@ import { KEYBOARD_SCROLLABLE } from "@/config/keyboard_focus";
 import { FLOATING_CLEARANCE, GUTTER, RADIUS } from "@/theme/metrics";
 import { usePalette } from "@/theme/scheme_context";
 
+import { ListSlot } from "./list_slot/list_slot";
+
 // By default the list would hold its place, and hide a new first row above the top.
 const FOLLOW_THE_DATA = { disabled: true };
 
@@ -23,6 +25,7 @@ export function List<Item>(
   return (
     <FlashList
       contentContainerStyle={styles.content}
+      CellRendererComponent={ListSlot}
       tabIndex={KEYBOARD_SCROLLABLE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_THE_DATA}

@@ -1,5 +1,5 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
-import { utf8fromString } from "@exodus/bytes/utf8.js";
+import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { imageDimensionsFromData } from "image-dimensions";
 
 import { type Notebook, settingsOf, tablesOf } from "@/core/notebook/notebook";
@@ -14,7 +14,9 @@ import {
   checkLimit,
 } from "./backup_format";
 
-const FLUSH_CHARACTERS = 128 * 1024;
+const FLUSH_CHARACTERS = 32 * 1024;
+// A multiple of three, so that only the last slice is padded.
+const BASE64_SLICE_BYTES = 72 * 1024;
 
 export interface WritePorts {
   files: FileStore;
@@ -25,6 +27,7 @@ export interface WritePorts {
 /** Writes lists one item to a line, and refuses what the import would refuse. */
 class ListWriter {
   private buffer: string;
+  private separator = "";
   private bytesWritten = 0;
   private pictureCharacters = 0;
   private itemsDone = 0;
@@ -37,44 +40,51 @@ class ListWriter {
     this.buffer = JSON.stringify(head).slice(0, -1);
   }
 
-  async list<Item>(
-    name: BackupList,
-    items: readonly Item[],
-    encode: (item: Item) => string | Promise<string | null>,
-  ): Promise<void> {
-    checkLimit("recordsOfOneKind", items.length);
-    this.buffer += `,\n"${name}":[`;
-    let separator = "\n";
-    for (const item of items) {
-      const json = await encode(item);
-      this.itemsDone++;
-      if (json === null) continue;
-      this.buffer += separator + json;
-      separator = ",\n";
-      if (this.buffer.length >= FLUSH_CHARACTERS) await this.flush();
-    }
-    this.buffer += "]";
+  startList(name: BackupList, length: number): void {
+    checkLimit("recordsOfOneKind", length);
+    this.buffer += `${this.separator ? "]" : ""},\n"${name}":[`;
+    this.separator = "\n";
   }
 
-  /** Null when the file is gone or is no longer a picture. */
-  async picture(path: string, fields: object): Promise<string | null> {
+  async record(record: object): Promise<void> {
+    this.startItem(JSON.stringify(record));
+    if (this.buffer.length >= FLUSH_CHARACTERS) await this.flush();
+  }
+
+  /** Writes nothing, and resolves to false, when the file is gone or is no longer a picture. */
+  async picture(path: string, fields: object): Promise<boolean> {
     const bytes = await this.ports.files.readBytes(path).catch(() => null);
     const type = bytes && imageDimensionsFromData(bytes)?.type;
-    if (!bytes || !type) return null;
+    if (!bytes || !type) return false;
     checkLimit("pictureBytes", bytes.length);
-    const base64 = toBase64(bytes);
-    this.pictureCharacters += base64.length;
-    // Base64 needs no escaping, so it is spared a pass through stringify.
-    return `${JSON.stringify({ ...fields, mime: `image/${type}` }).slice(0, -1)},"base64":"${base64}"}`;
+    this.startItem(
+      `${JSON.stringify({ ...fields, mime: `image/${type}` }).slice(0, -1)},"base64":"`,
+    );
+    // In slices, which the collector frees far sooner than strings the size of a photo.
+    for (let at = 0; at < bytes.length; at += BASE64_SLICE_BYTES) {
+      const base64 = toBase64(bytes.subarray(at, at + BASE64_SLICE_BYTES));
+      this.pictureCharacters += base64.length;
+      this.buffer += base64;
+      await this.flush();
+    }
+    this.buffer += '"}';
+    return true;
   }
 
   async end(): Promise<void> {
-    this.buffer += "}\n";
+    this.buffer += "]}\n";
     await this.flush();
   }
 
+  private startItem(json: string): void {
+    this.buffer += this.separator + json;
+    this.separator = ",\n";
+    this.itemsDone++;
+  }
+
   private async flush(): Promise<void> {
-    const bytes = utf8fromString(this.buffer);
+    // Loose, because Hermes's stringify can leave half an emoji unescaped.
+    const bytes = utf8fromStringLoose(this.buffer);
     this.buffer = "";
     this.bytesWritten += bytes.length;
     checkLimit("fileBytes", this.bytesWritten);
@@ -109,23 +119,20 @@ export async function writeBackup(
 
   // Photos go first, because the notes must list only those that made it into the file.
   const written = new Set<string>();
-  await writer.list("photos", tables.photos, async ({ path, ...photo }) => {
-    const json = await writer.picture(path, photo);
-    if (json !== null) written.add(photo.id);
-    return json;
-  });
-  await writer.list("thumbnails", thumbnails, ({ noteId, path }) =>
-    writer.picture(path, { noteId }),
-  );
+  writer.startList("photos", tables.photos.length);
+  for (const { path, ...photo } of tables.photos) {
+    if (await writer.picture(path, photo)) written.add(photo.id);
+  }
+  writer.startList("thumbnails", thumbnails.length);
+  for (const { noteId, path } of thumbnails) await writer.picture(path, { noteId });
 
   const notes = tables.notes.map((note) => ({
     ...note,
     photoIds: note.photoIds.filter((id) => written.has(id)),
   }));
   for (const list of RECORD_LISTS) {
-    await writer.list<object>(list, list === "notes" ? notes : tables[list], (record) =>
-      JSON.stringify(record),
-    );
+    writer.startList(list, tables[list].length);
+    for (const record of list === "notes" ? notes : tables[list]) await writer.record(record);
   }
   await writer.end();
   return { photosLeftOut: tables.photos.length - written.size };

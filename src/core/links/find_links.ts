@@ -11,9 +11,11 @@ export interface FoundLink {
 }
 
 // A link never runs past a space, a quote, CJK punctuation, a symbol or an emoji.
-const CANDIDATE =
-  /https?:\/\/[^\s<>"`\u00ab\u00bb\u2000-\u2bff\u3001-\u3004\u3008-\u303f\ud800-\udfff\ufe10-\ufe6f\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff64\ufffc]+/gi;
-const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\uff66-\uff9f]/;
+const NEVER_IN_LINK =
+  '\\s<>"`«»\\u2000-\\u2bff、-〄〈-〿\\ud800-\\udfff\\ufe10-\\ufe6f！-／：-＠［-｀｛-､\\ufffc';
+const CJK = "\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af\\uff66-\\uff9f";
+const UP_TO_CJK = new RegExp(`https?://[^${NEVER_IN_LINK}${CJK}]+`, "gi");
+const FROM_CJK = new RegExp(`[${CJK}][^${NEVER_IN_LINK}]*`, "y");
 // Japanese has no spaces. It belongs to the link where it starts a path segment or a value, or
 // follows a short prefix as in /7番アイアン. After a host, a token or a word it is the sentence.
 const ENDS_IN_HOST_OR_TOKEN = /^https?:\/\/[^/?#]+$|[\w-]{4}[a-z\d]$|[\w-]{11}$|==$|=[\w-]+=$/i;
@@ -28,21 +30,19 @@ const linker = new Autolinker({
   phone: false,
 });
 
-function beforeSentence(candidate: string): string {
-  const at = candidate.search(CJK);
-  if (at < 0) return candidate;
-  const ascii = candidate.slice(0, at);
-  const next = candidate.charAt(at);
+/** The CJK text at `at`, if it carries on the link that begins with `head`. */
+function cjkTail(head: string, text: string, at: number): string {
+  const next = text.charAt(at);
   const isSentence =
     next === "を" ||
-    ENDS_IN_HOST_OR_TOKEN.test(ascii) ||
-    (HIRAGANA.test(next) && ENDS_IN_WORD.test(ascii));
-  return isSentence ? ascii : candidate;
+    ENDS_IN_HOST_OR_TOKEN.test(head) ||
+    (HIRAGANA.test(next) && ENDS_IN_WORD.test(head));
+  FROM_CJK.lastIndex = at;
+  return isSentence ? "" : (FROM_CJK.exec(text)?.[0] ?? "");
 }
 
-function linkAtStartOf(candidate: string): string | null {
-  if (candidate.length > LIMITS.url) return null;
-  const text = beforeSentence(candidate);
+function linkAtStartOf(text: string): string | null {
+  if (text.length > LIMITS.url) return null;
   // Autolinker stops at letters that it does not know, such as ー, so it is shown plain ones.
   const [match] = linker.parse(text.replace(/[^!-~]/g, "a"));
   if (match?.getOffset() !== 0) return null;
@@ -53,10 +53,12 @@ function linkAtStartOf(candidate: string): string | null {
 
 /** The first http(s) link at or after `from`. */
 export function findLink(text: string, from = 0): FoundLink | null {
-  CANDIDATE.lastIndex = from;
-  for (let found = CANDIDATE.exec(text); found; found = CANDIDATE.exec(text)) {
-    const url = linkAtStartOf(found[0]);
+  UP_TO_CJK.lastIndex = from;
+  for (let found = UP_TO_CJK.exec(text); found; found = UP_TO_CJK.exec(text)) {
+    const tail = cjkTail(found[0], text, UP_TO_CJK.lastIndex);
+    const url = linkAtStartOf(found[0] + tail);
     if (url) return { url, start: found.index, end: found.index + url.length };
+    UP_TO_CJK.lastIndex += tail.length;
   }
   return null;
 }

@@ -1,7 +1,11 @@
 import axios, { type AxiosAdapter } from "axios";
 
+import { pause } from "@/core/time";
+
 const TIMEOUT_MS = 8_000;
 const MAX_BYTES = 4 * 1024 * 1024;
+// A page can arrive all at once, and taps must get through while it is parsed.
+const PAUSE_AFTER_BYTES = MAX_BYTES / 64;
 
 export interface StreamedResponse {
   url: string;
@@ -37,6 +41,28 @@ function streamingAdapter(fetch: StreamingFetch, signal: AbortSignal): AxiosAdap
   };
 }
 
+/** Resolves to whether the body went on past the cap. */
+async function readBody(
+  body: ReadableStream<Uint8Array>,
+  read: (bytes: Uint8Array) => boolean,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const stream = body.getReader();
+  let total = 0;
+  for (let chunk = (await stream.read()).value; chunk; chunk = (await stream.read()).value) {
+    while (chunk.length > 0) {
+      if (total === MAX_BYTES) return true;
+      const slice = chunk.subarray(0, PAUSE_AFTER_BYTES - (total % PAUSE_AFTER_BYTES));
+      if (read(slice)) return false;
+      total += slice.length;
+      chunk = chunk.subarray(slice.length);
+      if (total % PAUSE_AFTER_BYTES === 0) await pause();
+      if (signal.aborted) throw new Error("Timed out");
+    }
+  }
+  return false;
+}
+
 /** One GET over https, with no cookies. The deadline covers redirects and the whole body. */
 export async function download(
   fetch: StreamingFetch,
@@ -55,14 +81,8 @@ export async function download(
     if (status < 200 || status > 299 || !response.body) throw new RefusedError(`Status ${status}`);
 
     const read = open(response.headers.get("content-type") ?? "");
-    const stream = response.body.getReader();
-    let room = MAX_BYTES;
-    while (room >= 0) {
-      const { value } = await stream.read();
-      if (!value || read(value.subarray(0, room))) break;
-      room -= value.length;
-    }
-    return { finalUrl: response.url || secureUrl, isCapped: room < 0 };
+    const isCapped = await readBody(response.body, read, controller.signal);
+    return { finalUrl: response.url || secureUrl, isCapped };
   } finally {
     clearTimeout(deadline);
     // Also closes the connection when the rest of the body was not needed.

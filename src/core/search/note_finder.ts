@@ -6,41 +6,73 @@ export const ALL_CATEGORIES = Symbol("all categories");
 export type CategoryFilter = string | null | typeof ALL_CATEGORIES;
 
 export interface Found {
+  /** The first matches, up to the limit. */
   notes: readonly Note[];
   /** Matches that the category filter hides. */
   elsewhere: number;
 }
 
-// An indexed loop, because on Hermes a callback per note costs as much as the comparison.
-function containing(notes: readonly Note[], word: string): Note[] {
-  const matches: Note[] = [];
-  for (let index = 0, count = notes.length; index < count; index++) {
-    const note = notes[index] as Note;
-    if (note.searchText.includes(word)) matches.push(note);
-  }
-  return matches;
+/** Every match among the notes before `scanned`. */
+interface Scan {
+  notes: readonly Note[];
+  words: readonly string[];
+  matches: Note[];
+  scanned: number;
 }
 
-/** Substring search with no index. A query that extends the last one rescans only its matches. */
+// An indexed loop, because on Hermes a callback per note costs as much as the comparison.
+function collect(scan: Scan, notes: readonly Note[], from: number, limit: number): number {
+  const { matches } = scan;
+  const [rarest = "", ...others] = [...scan.words].sort((a, b) => b.length - a.length);
+  const hasOthers = (text: string): boolean => others.every((word) => text.includes(word));
+  if (matches.length >= limit) return from;
+  for (let index = from, count = notes.length; index < count; index++) {
+    const note = notes[index] as Note;
+    if (!note.searchText.includes(rarest)) continue;
+    if (others.length > 0 && !hasOthers(note.searchText)) continue;
+    if (matches.push(note) >= limit) return index + 1;
+  }
+  return notes.length;
+}
+
+/**
+ * Substring search with no index. It reads only as far as the page needs, and a query that extends
+ * the last one goes on from where that stopped, so typing a word scans the notebook once at most.
+ */
 export class NoteFinder {
-  private last = {
-    notes: [] as readonly Note[],
-    words: [] as readonly string[],
-    matches: [] as readonly Note[],
-  };
+  private last: Scan = { notes: [], words: [], matches: [], scanned: 0 };
 
-  find(notes: readonly Note[], words: readonly string[], category: CategoryFilter): Found {
-    const { last } = this;
-    const narrows =
-      notes === last.notes && last.words.every((old) => words.some((word) => word.includes(old)));
-    const matches = words
-      .filter((word) => !(narrows && last.words.includes(word)))
-      .sort((a, b) => b.length - a.length)
-      .reduce(containing, narrows ? last.matches : notes);
-    this.last = { notes, words, matches };
-
-    if (category === ALL_CATEGORIES) return { notes: matches, elsewhere: 0 };
+  find(
+    notes: readonly Note[],
+    words: readonly string[],
+    category: CategoryFilter,
+    limit: number,
+  ): Found {
+    if (category === ALL_CATEGORIES) {
+      return { notes: this.matching(notes, words, limit).slice(0, limit), elsewhere: 0 };
+    }
+    const matches = this.matching(notes, words, Infinity);
     const shown = matches.filter((note) => note.categoryId === category);
-    return { notes: shown, elsewhere: matches.length - shown.length };
+    return { notes: shown.slice(0, limit), elsewhere: matches.length - shown.length };
+  }
+
+  private matching(
+    notes: readonly Note[],
+    words: readonly string[],
+    limit: number,
+  ): readonly Note[] {
+    if (words.length === 0) return notes;
+    const { last } = this;
+    const scan: Scan = { notes, words, matches: [], scanned: 0 };
+    if (
+      notes === last.notes &&
+      last.words.every((old) => words.some((word) => word.includes(old)))
+    ) {
+      collect(scan, last.matches, 0, Infinity);
+      scan.scanned = last.scanned;
+    }
+    scan.scanned = collect(scan, notes, scan.scanned, limit);
+    this.last = scan;
+    return scan.matches;
   }
 }

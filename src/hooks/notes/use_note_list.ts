@@ -35,8 +35,8 @@ export function useNoteList(): NoteListState {
 
   const hasUncategorized = notes.some((note) => note.categoryId === null);
   const filter = isCategory || (chosen === null && hasUncategorized) ? chosen : ALL_CATEGORIES;
-  const found = finder.find(notes, words, filter);
-  const page = found.notes.slice(0, shown);
+  const found = finder.find(notes, words, filter, shown);
+  const page = found.notes;
   const isSearching = words.length > 0;
   return {
     entries: isSearching ? page : withPeriods(page, today),

@@ -8,7 +8,7 @@ import { discardStaged, importBackup } from "@/core/backup/import_plan";
 import { readBackup } from "@/core/backup/read_backup";
 import { writeBackup } from "@/core/backup/write_backup";
 import { changeSettings } from "@/core/notebook/notebook";
-import { now } from "@/core/time";
+import { now, pause } from "@/core/time";
 import { i18n } from "@/i18n/i18n";
 import { commit, currentNotebook, openedNotebook } from "@/stores/notebook/notebook_store";
 import { previews } from "@/stores/previews/preview_store";
@@ -42,7 +42,7 @@ async function runStep<Result>(
   const onProgress = async (fraction: number): Promise<void> => {
     if (Date.now() - pausedAt >= WORK_BETWEEN_FRAMES_MS) {
       backupStore.setState({ fraction });
-      await new Promise((resume) => setTimeout(resume, 0));
+      await pause();
       pausedAt = Date.now();
     }
     if (backupStore.getState().isCancelled) throw new CancelledError();
