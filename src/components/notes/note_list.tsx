@@ -45,6 +45,7 @@ export function NoteList(): ReactElement {
   const navigation = useAppNavigation();
   const { entries, words, filter, hasUncategorized, elsewhere, search, choose, showMore } =
     useNoteList();
+  const language = t("languageCode");
   const isCramped = useIsCramped();
   const list = useRef<FlashListRef<ListEntry>>(null);
   useLayoutEffect(
@@ -83,7 +84,7 @@ export function NoteList(): ReactElement {
         ref={list}
         data={entries}
         keyboardDismissMode="on-drag"
-        getItemType={(entry) => (isNote(entry) ? "note" : "period")}
+        getItemType={(entry) => (isNote(entry) ? (entry.preview ? "link" : "note") : "period")}
         keyExtractor={(entry) => (isNote(entry) ? entry.id : entry.period)}
         onEndReached={showMore}
         onEndReachedThreshold={2}
@@ -93,6 +94,8 @@ export function NoteList(): ReactElement {
               note={item}
               words={words}
               isCramped={isCramped}
+              t={t}
+              language={language}
               onOpen={open}
               isFirst={!isNote(entries[index - 1])}
               isLast={!isNote(entries[index + 1])}

@@ -23,7 +23,6 @@ import { formatDate } from "@/i18n/formats";
 import { openLink, startNextPractice } from "@/stores/notes/note_actions";
 import { connectionStore, previews } from "@/stores/previews/preview_store";
 import { GUTTER } from "@/theme/metrics";
-import { usePalette } from "@/theme/scheme_context";
 
 import { AddLineSheet } from "./add_line_sheet";
 import { LinkCard } from "./link_card";
@@ -47,7 +46,6 @@ function NoteTitle({
   progress: Progress | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const { accent } = usePalette();
   const category = useCategoryName(note.categoryId);
   const title = givenTitle(note);
   return (
@@ -59,7 +57,7 @@ function NoteTitle({
       )}
       <Row gap={12} justifyContent="space-between">
         <Text variant="callout" color="muted" role={title ? undefined : "heading"}>
-          <Span bold style={{ color: accent }}>
+          <Span bold color="accent">
             {category}
           </Span>
           {` · ${formatDate(new Date(note.updatedAt), "day", t("languageCode"))}`}

@@ -1,21 +1,22 @@
+import type { TFunction } from "i18next";
 import { type ReactElement, memo } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Cell, type CellPlace } from "@/components/ui/list";
 import { Picture } from "@/components/ui/picture";
 import { Tap } from "@/components/ui/tap";
 import { Highlighted, Span, Text } from "@/components/ui/text";
-import type { Note } from "@/core/notebook/records";
+import type { Language } from "@/core/language";
+import type { LinkKind, Note } from "@/core/notebook/records";
 import { highlighted, rowText } from "@/core/search/row_text";
-import { useCategoryName } from "@/hooks/labels/use_labels";
 import { useNotebook } from "@/hooks/notebook/use_notebook";
 import { formatShortDate } from "@/i18n/formats";
+import { categoryName } from "@/stores/notes/category_names";
 import { GUTTER } from "@/theme/metrics";
-import { usePalette } from "@/theme/scheme_context";
+import { themedStyles } from "@/theme/themed_styles";
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ accentSoft }) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -31,25 +32,33 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     alignItems: "center",
     justifyContent: "center",
+    backgroundColor: accentSoft,
   },
-});
+}));
 
 interface NoteRowProps extends CellPlace {
   note: Note;
   words: readonly string[];
   isCramped: boolean;
+  /** From the list: a subscription in every row would cost more than drawing it. */
+  t: TFunction;
+  language: Language;
   onOpen(id: string): void;
 }
 
-function Thumbnail({ note }: { note: Note }): ReactElement | null {
-  const frame = [styles.thumbnail, { backgroundColor: usePalette().accentSoft }];
-  const photoPath = useNotebook((notebook) => notebook.photos.get(note.photoIds[0] ?? null)?.path);
-  const path = note.preview?.thumbnailPath ?? photoPath;
-  if (path) return <Picture path={path} style={frame} />;
-  if (!note.preview) return null;
+function Thumbnail({
+  path,
+  kind,
+}: {
+  path: string | undefined;
+  kind: LinkKind | undefined;
+}): ReactElement | null {
+  const styles = useStyles();
+  if (path) return <Picture path={path} style={styles.thumbnail} />;
+  if (!kind) return null;
   return (
-    <View style={frame}>
-      <Icon name={note.preview.kind === "video" ? "play" : "link"} />
+    <View style={styles.thumbnail}>
+      <Icon name={kind === "video" ? "play" : "link"} />
     </View>
   );
 }
@@ -58,48 +67,52 @@ export const NoteRow = memo(function NoteRow({
   note,
   words,
   isCramped,
+  t,
+  language,
   onOpen,
-  ...place
+  isFirst,
+  isLast,
 }: NoteRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { accent } = usePalette();
-  const category = useCategoryName(note.categoryId);
+  const styles = useStyles();
+  const category = useNotebook((notebook) => notebook.categories.get(note.categoryId));
+  const photo = useNotebook((notebook) => notebook.photos.get(note.photoIds[0] ?? null));
   const { title, snippet, progress } = rowText(note, words);
   const details = [
     progress && `${progress.done}/${progress.total}`,
     note.preview?.siteName,
-    formatShortDate(new Date(note.updatedAt), t("languageCode")),
+    formatShortDate(new Date(note.updatedAt), language),
   ].filter(Boolean);
+  const lines = isCramped ? 4 : 2;
   return (
-    <Cell {...place}>
+    <Cell isFirst={isFirst} isLast={isLast}>
       <Tap
         testID="note-row"
         style={[styles.row, isCramped && styles.stacked]}
         onPress={() => onOpen(note.id)}
       >
         <View style={styles.words}>
-          <Text variant="headline" numberOfLines={isCramped ? 4 : 2}>
+          <Text variant="headline" numberOfLines={lines}>
             {title.length > 0 ? (
               <Highlighted stretches={title} />
             ) : (
-              t(note.photoIds.length > 0 ? "notes.photoOnly" : "notes.untitled")
+              t(photo ? "notes.photoOnly" : "notes.untitled")
             )}
           </Text>
           {snippet.length > 0 && (
-            <Text variant="callout" numberOfLines={isCramped ? 4 : 2}>
+            <Text variant="callout" numberOfLines={lines}>
               <Highlighted stretches={snippet} />
             </Text>
           )}
           <Text variant="caption" color="muted">
-            <Span bold style={{ color: accent }}>
-              {category}
+            <Span bold color="accent">
+              {categoryName(category, language)}
             </Span>
             <Highlighted
               stretches={highlighted(` · ${details.join(" · ")}`, note.preview ? words : [])}
             />
           </Text>
         </View>
-        <Thumbnail note={note} />
+        <Thumbnail path={note.preview?.thumbnailPath ?? photo?.path} kind={note.preview?.kind} />
       </Tap>
     </Cell>
   );

@@ -1,15 +1,15 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { GUTTER, RADIUS } from "@/theme/metrics";
-import { usePalette } from "@/theme/scheme_context";
+import { themedStyles } from "@/theme/themed_styles";
 
 import { Tap } from "./tap";
 import { Text } from "./text";
 
 const ROOM_BEFORE_CHOSEN = 120;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ card, accent }) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: "row", columnGap: 8, paddingHorizontal: GUTTER },
   wrapped: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
@@ -19,12 +19,48 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: 14,
     borderRadius: RADIUS.sheet,
+    backgroundColor: card,
   },
-});
+  chosen: { backgroundColor: accent },
+}));
 
 export interface ChipOption<Value> {
   value: Value;
   label: string;
+}
+
+interface ChipProps<Value> extends ChipOption<Value> {
+  isSelected: boolean;
+  testID: string;
+  onSelect(value: Value): void;
+  onPlaced(value: Value, x: number): void;
+}
+
+function Chip<Value>({
+  value,
+  label,
+  isSelected,
+  testID,
+  onSelect,
+  onPlaced,
+}: ChipProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tap
+      role="radio"
+      aria-checked={isSelected}
+      testID={testID}
+      style={styles.target}
+      onLayout={({ nativeEvent }) => onPlaced(value, nativeEvent.layout.x)}
+      onPress={() => onSelect(value)}
+    >
+      <View style={[styles.pill, isSelected && styles.chosen]}>
+        <Text variant="callout" bold color={isSelected ? "onAccent" : "text"}>
+          {label}
+        </Text>
+      </View>
+    </Tap>
+  );
 }
 
 interface ChipsProps<Value> {
@@ -49,41 +85,30 @@ export function Chips<Value>({
   chipTestID,
   wraps,
 }: ChipsProps<Value>): ReactElement {
-  const palette = usePalette();
+  const styles = useStyles();
   const strip = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
+  const first = useRef(selected);
 
   // The choice can change without a tap, as with "Show all" or the club last used.
   useEffect(() => reveal(strip.current, offsets.current.get(selected)), [selected]);
   const place = (value: Value, x: number): void => {
-    if (value === selected && !offsets.current.has(value)) reveal(strip.current, x);
+    if (value === first.current && !offsets.current.has(value)) reveal(strip.current, x);
     offsets.current.set(value, x);
   };
 
   const group = (
     <View role="radiogroup" aria-label={label} style={wraps ? styles.wrapped : styles.row}>
-      {options.map((option) => {
-        const isSelected = option.value === selected;
-        return (
-          <Tap
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            testID={chipTestID}
-            style={styles.target}
-            onLayout={({ nativeEvent }) => place(option.value, nativeEvent.layout.x)}
-            onPress={() => onSelect(option.value)}
-          >
-            <View
-              style={[styles.pill, { backgroundColor: isSelected ? palette.accent : palette.card }]}
-            >
-              <Text variant="callout" bold color={isSelected ? "onAccent" : "text"}>
-                {option.label}
-              </Text>
-            </View>
-          </Tap>
-        );
-      })}
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          {...option}
+          isSelected={option.value === selected}
+          testID={chipTestID}
+          onSelect={onSelect}
+          onPlaced={place}
+        />
+      ))}
     </View>
   );
   if (wraps) return group;

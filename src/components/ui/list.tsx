@@ -1,36 +1,51 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, ReactNode, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { Activity, type ReactElement, type ReactNode, type Ref } from "react";
+import { Platform, View } from "react-native";
 
 import { KEYBOARD_SCROLLABLE } from "@/config/keyboard_focus";
 import { FLOATING_CLEARANCE, GUTTER, RADIUS } from "@/theme/metrics";
-import { usePalette } from "@/theme/scheme_context";
+import { themedStyles } from "@/theme/themed_styles";
 
 import { ListSlot } from "./list_slot/list_slot";
 
 // By default the list would hold its place, and hide a new first row above the top.
 const FOLLOW_THE_DATA = { disabled: true };
+const DRAW_DISTANCE = 150;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ card, separator }) => ({
   content: { paddingHorizontal: GUTTER, paddingBottom: FLOATING_CLEARANCE },
-  cell: { overflow: "hidden" },
+  cell: { overflow: "hidden", backgroundColor: card },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  separator: { height: 1, marginLeft: GUTTER },
-});
+  separator: {
+    position: "absolute",
+    left: GUTTER,
+    right: 0,
+    bottom: 0,
+    height: 1,
+    backgroundColor: separator,
+  },
+}));
 
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
+  const styles = useStyles();
+  // In a browser a covered screen has no size, and rows that measure zero would all be drawn.
+  const isHidden = !useIsFocused() && Platform.OS === "web";
   return (
-    <FlashList
-      contentContainerStyle={styles.content}
-      CellRendererComponent={ListSlot}
-      tabIndex={KEYBOARD_SCROLLABLE}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FOLLOW_THE_DATA}
-      {...props}
-    />
+    <Activity mode={isHidden ? "hidden" : "visible"}>
+      <FlashList
+        contentContainerStyle={styles.content}
+        CellRendererComponent={ListSlot}
+        drawDistance={DRAW_DISTANCE}
+        tabIndex={KEYBOARD_SCROLLABLE}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FOLLOW_THE_DATA}
+        {...props}
+      />
+    </Activity>
   );
 }
 
@@ -49,18 +64,11 @@ export function Cell({
   isLast,
   children,
 }: CellPlace & { children: ReactNode }): ReactElement {
-  const palette = usePalette();
+  const styles = useStyles();
   return (
-    <View
-      style={[
-        styles.cell,
-        isFirst && styles.first,
-        isLast && styles.last,
-        { backgroundColor: palette.card },
-      ]}
-    >
+    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
       {children}
-      {!isLast && <View style={[styles.separator, { backgroundColor: palette.separator }]} />}
+      {!isLast && <View style={styles.separator} />}
     </View>
   );
 }

@@ -9,10 +9,18 @@ import {
 import { display } from "@/api/display/display";
 import type { Stretch } from "@/core/search/highlight";
 import type { ColorName } from "@/theme/palette";
-import { usePalette } from "@/theme/scheme_context";
+import { themedStyles } from "@/theme/themed_styles";
 import { FONTS, TEXT_VARIANTS, type TextVariant, type VariantName } from "@/theme/typography";
 
-function styleOf({ size, lineHeight, bold, maxScale }: TextVariant): TextStyle {
+function stylesFor<Name extends string, Source>(
+  sources: Record<Name, Source>,
+  styleOf: (source: Source) => TextStyle,
+): Record<Name, TextStyle> {
+  const entries = Object.entries<Source>(sources).map(([name, source]) => [name, styleOf(source)]);
+  return Object.fromEntries(entries) as Record<Name, TextStyle>;
+}
+
+function variantStyle({ size, lineHeight, bold, maxScale }: TextVariant): TextStyle {
   const scale = Math.min(display.manualTextScale, maxScale);
   return {
     fontFamily: bold ? FONTS.bold : FONTS.regular,
@@ -23,10 +31,13 @@ function styleOf({ size, lineHeight, bold, maxScale }: TextVariant): TextStyle {
 }
 
 export const textStyles = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(TEXT_VARIANTS).map(([name, variant]) => [name, styleOf(variant)]),
-  ) as Record<VariantName, TextStyle>,
+  stylesFor<VariantName, TextVariant>(TEXT_VARIANTS, variantStyle),
 );
+
+const useInks = themedStyles((palette) => ({
+  ...stylesFor(palette, (color) => ({ color })),
+  match: { backgroundColor: palette.highlight, color: palette.text },
+}));
 
 const styles = StyleSheet.create({
   bold: { fontFamily: FONTS.bold },
@@ -35,10 +46,13 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
 });
 
-export interface TextProps extends NativeTextProps {
-  variant?: VariantName;
+interface SpanProps extends NativeTextProps {
   color?: ColorName;
   bold?: boolean;
+}
+
+export interface TextProps extends SpanProps {
+  variant?: VariantName;
   centered?: boolean;
   /** Takes the rest of its row. */
   fill?: boolean;
@@ -53,7 +67,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const palette = usePalette();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
@@ -62,7 +76,7 @@ export function Text({
         fill ? styles.fill : styles.shrink,
         bold && styles.bold,
         centered && styles.centered,
-        { color: palette[color] },
+        inks[color],
         style,
       ]}
       {...props}
@@ -71,22 +85,18 @@ export function Text({
 }
 
 /** A part of a `Text`, whose size and colour it inherits. */
-export function Span({
-  bold,
-  style,
-  ...props
-}: NativeTextProps & { bold?: boolean }): ReactElement {
-  return <NativeText style={[bold && styles.bold, style]} {...props} />;
+export function Span({ bold, color, style, ...props }: SpanProps): ReactElement {
+  const inks = useInks();
+  return <NativeText style={[bold && styles.bold, color && inks[color], style]} {...props} />;
 }
 
 export function Highlighted({ stretches }: { stretches: readonly Stretch[] }): ReactElement {
-  const palette = usePalette();
-  const matchStyle = { backgroundColor: palette.highlight, color: palette.text };
+  const { match } = useInks();
   return (
     <>
       {stretches.map(({ text, isMatch }, index) =>
         isMatch ? (
-          <NativeText key={index} testID="search-match" style={matchStyle}>
+          <NativeText key={index} testID="search-match" style={match}>
             {text}
           </NativeText>
         ) : (

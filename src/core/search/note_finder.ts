@@ -8,7 +8,7 @@ export type CategoryFilter = string | null | typeof ALL_CATEGORIES;
 export interface Found {
   /** The first matches, up to the limit. */
   notes: readonly Note[];
-  /** Matches that the category filter hides. */
+  /** Matches of the words that the category filter hides. */
   elsewhere: number;
 }
 
@@ -52,8 +52,15 @@ export class NoteFinder {
       return { notes: this.matching(notes, words, limit).slice(0, limit), elsewhere: 0 };
     }
     const matches = this.matching(notes, words, Infinity);
-    const shown = matches.filter((note) => note.categoryId === category);
-    return { notes: shown.slice(0, limit), elsewhere: matches.length - shown.length };
+    const shown: Note[] = [];
+    let elsewhere = 0;
+    for (let index = 0, count = matches.length; index < count; index++) {
+      const note = matches[index] as Note;
+      if (note.categoryId !== category) elsewhere++;
+      else if (shown.length < limit) shown.push(note);
+      else if (words.length === 0) break;
+    }
+    return { notes: shown, elsewhere: words.length > 0 ? elsewhere : 0 };
   }
 
   private matching(

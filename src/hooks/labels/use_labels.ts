@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import { type LabelTable, labelName } from "@/core/labels/built_ins";
 import { useNotebook } from "@/hooks/notebook/use_notebook";
 import { useLanguage } from "@/i18n/i18n";
@@ -12,9 +10,9 @@ export function useLabelOptions(table: LabelTable): { value: string; label: stri
 }
 
 export function useCategoryName(id: string | null): string {
-  const { t } = useTranslation();
+  const language = useLanguage();
   return categoryName(
     useNotebook((notebook) => notebook.categories.get(id)),
-    t,
+    language,
   );
 }

@@ -43,7 +43,7 @@ export function useNoteList(): NoteListState {
     words,
     filter,
     hasUncategorized,
-    elsewhere: isSearching ? found.elsewhere : 0,
+    elsewhere: found.elsewhere,
     search(query) {
       setWords(queryWords(query));
       setShown(FIRST_PAGE);
