@@ -16,8 +16,8 @@ import { placeholderPreview } from "@/core/preview/preview_state";
 import { HOLES_IN_ROUND, NINE_SCORE, STROKES, scoreOf } from "@/core/rounds/scoring";
 import { withSearchText } from "@/core/search/search_text";
 import { MPH } from "@/core/speed/speed_form";
-import { cleanLine } from "@/core/text/clean";
-import { clip, isBlank } from "@/core/text/length";
+import { fetchedLine } from "@/core/text/clean";
+import { isBlank } from "@/core/text/length";
 import { calendarDay, limitedText } from "@/core/text/rules";
 import { storedNumber } from "@/core/text/typed_number";
 import { EPOCH } from "@/core/time";
@@ -63,7 +63,10 @@ function labelRecord(table: LabelTable): z.ZodType<Label> {
 }
 
 function fetchedText(limit: number): z.ZodType<string> {
-  return orElse(z.string(), "").transform((text) => clip(cleanLine(text), limit));
+  return z
+    .string()
+    .nullish()
+    .transform((text) => fetchedLine(text, limit));
 }
 
 // The file's thumbnail path is never used as a path. It only says that there was a picture.

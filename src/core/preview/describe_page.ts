@@ -2,8 +2,7 @@ import { LIMITS } from "@/core/limits";
 import { siteOf } from "@/core/links/sites";
 import { hostOf, parseWebUrl } from "@/core/links/web_url";
 import type { LinkKind } from "@/core/notebook/records";
-import { cleanLine } from "@/core/text/clean";
-import { clip } from "@/core/text/length";
+import { fetchedLine } from "@/core/text/clean";
 
 import type { PageTags } from "./page_tags";
 
@@ -38,11 +37,11 @@ function imageUrl(reference: string | undefined, pageUrl: string): string | null
 export function describePage(tags: PageTags, finalUrl: string): PageDescription | null {
   const host = hostOf(finalUrl);
   const site = siteOf(host);
-  const line = (text: string | undefined, limit: number): string =>
-    clip(cleanLine(text ?? ""), limit);
 
-  const pageTitle = line(tags["og:title"] ?? tags.title, LIMITS.previewTitle);
-  const tip = site?.tipInDescription ? line(tags["og:description"], LIMITS.previewTitle) : "";
+  const pageTitle = fetchedLine(tags["og:title"] ?? tags.title, LIMITS.previewTitle);
+  const tip = site?.tipInDescription
+    ? fetchedLine(tags["og:description"], LIMITS.previewTitle)
+    : "";
   const title = tip || pageTitle;
   const isWall = WALL_ADDRESS.test(finalUrl) || isWallTitle(pageTitle);
   if (!title || isWall || site?.genericTitle.test(pageTitle)) return null;
@@ -50,7 +49,7 @@ export function describePage(tags: PageTags, finalUrl: string): PageDescription 
   const isArticle = tags["og:type"]?.trim().toLowerCase() === "article";
   return {
     title,
-    siteName: line(tags["og:site_name"] ?? host, LIMITS.siteName),
+    siteName: fetchedLine(tags["og:site_name"] ?? host, LIMITS.siteName),
     thumbnailUrl: imageUrl(tags["og:image"], finalUrl),
     kind: site?.kind ?? (isArticle ? "article" : "other"),
   };

@@ -2,8 +2,11 @@ import type { TextSelection } from "@/core/notebook/records";
 import { fold } from "@/core/text/fold";
 
 // Marks that fold into the character before them, as in the half-width ﾊﾞ.
-const MAY_MERGE = /[\u0300-\u036f\u1160-\u11ff\u3099-\u309a\uff9e-\uff9f]/;
-const CLUSTER = new RegExp(`(?:[\\ud800-\\udbff][\\udc00-\\udfff]|[^])${MAY_MERGE.source}*`, "g");
+const MAY_MERGE = /[\u0300-\u036f]|[\u1160-\u11ff]|\u3099|\u309a|\uff9e|\uff9f/;
+const CLUSTER = new RegExp(
+  `(?:[\\ud800-\\udbff][\\udc00-\\udfff]|[^])(?:${MAY_MERGE.source})*`,
+  "g",
+);
 
 export interface Stretch {
   text: string;
