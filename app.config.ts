@@ -1,3 +1,6 @@
+// Lets Expo load our config plugin, which is TypeScript.
+import "tsx/cjs";
+
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
@@ -43,9 +46,12 @@ const config: ExpoConfig = {
         // The default freezes the source app on real iPhones.
         iosHideView: false,
         iosShareExtensionName: "Golf Tips",
+        // The library sends the page's base address, which can be the site's front page.
+        preprocessorInjectJS: "metas.pageUrl = location.href;",
         androidIntentFilters: ["text/plain"],
       },
     ],
+    ["./tools/prebuild/with_whole_shares.ts", { extensionFolder: "GolfTips" }],
     [
       "expo-image-picker",
       {

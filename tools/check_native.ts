@@ -32,7 +32,7 @@ function prebuild(): void {
   // In a copy, so that a developer's own ios/ and android/ stay as they are.
   rmSync(PROJECT, { recursive: true, force: true });
   mkdirSync(PROJECT, { recursive: true });
-  for (const name of ["package.json", "app.config.ts", "assets"])
+  for (const name of ["package.json", "app.config.ts", "assets", "tools/prebuild"])
     cpSync(name, path.join(PROJECT, name), { recursive: true });
   symlinkSync(path.resolve("node_modules"), path.join(PROJECT, "node_modules"), "junction");
   expo("prebuild --no-install", PROJECT);
@@ -71,6 +71,12 @@ const checks: Record<string, boolean> = {
   "The iOS extension shows its view": /hideView[^=\n]*= false/.test(
     read("ios/GolfTips/ShareViewController.swift"),
   ),
+  "The iOS extension joins a link and its words": read(
+    "ios/GolfTips/ShareViewController.swift",
+  ).includes("parts.joined"),
+  "Android keeps a share that arrives early": read(
+    "android/app/src/main/java/app/golftipnotebook/MainActivity.kt",
+  ).includes("ExpoShareIntentSingleton.intent = intent"),
   "iOS asks for no camera or microphone": !/NS(Camera|Microphone)UsageDescription/.test(app),
   "Android takes shared text":
     /action\.SEND"\/>(?:(?!<\/intent-filter>).)*mimeType="text\/plain"/.test(manifest),

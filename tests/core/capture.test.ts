@@ -45,6 +45,7 @@ describe("splitting a share", () => {
     ],
     ["One\r\nhttps://example.com/a\r\nTwo", "https://example.com/a", "One\r\nTwo"],
     ["http:// is how https://example.com starts", "https://example.com", "http:// is how starts"],
+    ["Look https://example.com/a\nhttps://example.com/a", "https://example.com/a", "Look"],
     ["javascript:alert(1)", null, "javascript:alert(1)"],
   ])("%s", (text, url, rest) => {
     expect(splitShare(sent({ text }))).toMatchObject({ url, text: rest });

@@ -3,6 +3,7 @@ import { createServer } from "node:http";
 import { streamingFetch } from "@/api/network/streaming_fetch.native";
 import { RefusedError } from "@/core/preview/download";
 import { HttpPreviewFetcher } from "@/core/preview/preview_fetcher";
+import { pause } from "@/core/time";
 
 import { aJpeg } from "../support/notebooks";
 
@@ -52,7 +53,7 @@ const server = createServer((request, response) => {
   closed.set(request.url, new Promise((resolve) => response.on("close", resolve)));
   ROUTES[request.url](response);
 });
-const fetcher = new HttpPreviewFetcher(streamingFetch);
+const fetcher = new HttpPreviewFetcher({ fetch: streamingFetch, pause });
 const page = (path) => fetcher.fetch(`http://tips.example${path}`);
 
 beforeAll(async () => {

@@ -128,3 +128,10 @@ test("a late thumbnail for a deleted note leaves neither note nor file", async (
   await loader.load(id);
   expect([note(), await store.files.list("thumbs")]).toEqual([undefined, []]);
 });
+
+test("a fetch that times out as the app returns is tried again at once", async () => {
+  const { loader, id, note, fetcher } = await setUp();
+  fetcher.fetch.mockRejectedValueOnce(new Error("Timed out"));
+  await Promise.all([loader.load(id), loader.catchUp()]);
+  expect(note().preview.status).toBe("ok");
+});

@@ -23,6 +23,8 @@ import { shares } from "@/api/shares/shares";
 import { createTextFieldAdapter } from "@/api/text_field/text_field";
 import { DateInput } from "@/components/ui/date_input/date_input";
 import { UiProvider } from "@/components/ui/ui_provider";
+import { withCaret } from "@/core/notes/text_commands";
+import { BodyController } from "@/stores/editor/body_controller";
 import { PhotoIntake } from "@/stores/photos/photo_intake";
 import { answerQuestion, questionStore } from "@/stores/ui/question_store";
 
@@ -144,7 +146,7 @@ test("a link opens with a lower-case scheme, and text is left to the system to s
   ]);
 });
 
-test("a share is cleared only once it is written down, and Safari's title comes with it", async () => {
+test("a share is cleared only once it is written down, and Safari's title and own address come with it", async () => {
   let written;
   const receive = jest.fn(() => new Promise((resolve) => (written = resolve)));
   Linking.getLinkingURL.mockReturnValue("golftipnotebook://dataUrl=key");
@@ -152,7 +154,13 @@ test("a share is cleared only once it is written down, and Safari's title comes 
   expect(shareModule.getShareIntent.mock.calls).toEqual(isAndroid ? [[""]] : []);
 
   const url = "https://swing.academy/a,b";
-  shareModule.emit(JSON.stringify({ weburls: [{ url, meta: JSON.stringify({ title: "Grip" }) }] }));
+  shareModule.emit(
+    JSON.stringify({
+      weburls: [
+        { url: "https://swing.academy/", meta: JSON.stringify({ title: "Grip", pageUrl: url }) },
+      ],
+    }),
+  );
   await settle();
   expect(receive).toHaveBeenCalledWith({ title: "Grip", text: url, url: "" });
   expect(shareModule.clearShareIntent).not.toHaveBeenCalled();
@@ -174,6 +182,14 @@ test("a command writes text and caret together, with the count of the last key",
   });
   adapter.write(field, { text: "- a", selection: { start: 2, end: 3 } });
   expect(codegenNativeCommands().setTextAndSelection.mock.calls).toEqual([[field, 7, "- a", 2, 3]]);
+});
+
+test("a caret that iOS reports late does not undo a continued list", () => {
+  const body = new BodyController(withCaret("- a", 3), jest.fn());
+  const typed = withCaret("- a\n", 4);
+  body.handleChange({ nativeEvent: { ...typed, eventCount: 1 } });
+  body.handleSelection(typed);
+  expect([body.defaultText.getState(), body.selection]).toEqual(["- a\n- ", { start: 6, end: 6 }]);
 });
 
 test("the platform's date picker gives a local calendar day", () => {

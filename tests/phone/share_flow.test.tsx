@@ -57,6 +57,7 @@ test("shares reach the notebook from a cold start, twice over, and in the middle
   await press(find("note-add"));
   await find("editor-body");
   type("Half a thought");
+  expect(screen.getByTestId("editor-body").props).toMatchObject({ defaultValue: "Half a thought" });
   await setAppState("background");
   expect((await onDisk()).noteDrafts.list()).toMatchObject([
     { fields: { body: "Half a thought" } },

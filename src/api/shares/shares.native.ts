@@ -18,7 +18,7 @@ export const shares: Shares = {
     ShareIntentModule?.addListener("onChange", ({ value }) => {
       // Not `webUrl`, which cuts ordinary links short.
       const { text, meta } = parseShareIntent(value, {});
-      const content = { title: meta?.["og:title"] ?? meta?.title ?? "", text: text ?? "", url: "" };
+      const content = { title: meta?.title ?? "", text: meta?.pageUrl ?? text ?? "", url: "" };
       void receive(content).then(() => ShareIntentModule?.clearShareIntent(getShareExtensionKey()));
     });
     Linking.addEventListener("url", ({ url }) => requestShare(url));

@@ -23,6 +23,7 @@ const commands = codegenNativeCommands<TextInputCommands>({
 export const createTextFieldAdapter: CreateTextFieldAdapter = () => {
   let eventCount = 0;
   return {
+    reappliesDefault: true,
     readChange({ nativeEvent }) {
       eventCount = nativeEvent.eventCount;
       // Both platforms send the selection, which React Native's types leave out.

@@ -11,6 +11,7 @@ function readSelection(field: unknown): TextSelection {
 }
 
 export const createTextFieldAdapter: CreateTextFieldAdapter = () => ({
+  reappliesDefault: false,
   readChange: ({ nativeEvent, target }) => ({
     text: nativeEvent.text,
     selection: readSelection(target),

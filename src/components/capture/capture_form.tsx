@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
@@ -19,7 +18,6 @@ import { LIMITS } from "@/core/limits";
 import type { PendingShare } from "@/core/notebook/records";
 import { useCapture } from "@/hooks/capture/use_capture";
 import { useCategoryName } from "@/hooks/labels/use_labels";
-import { useAndroidBack } from "@/hooks/navigation/use_android_back";
 import { useIsCramped } from "@/hooks/use_is_cramped";
 import { formatCount } from "@/i18n/formats";
 import { GUTTER } from "@/theme/metrics";
@@ -71,15 +69,14 @@ export function CaptureForm({
   behind: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const { categoryId, ownWords, savedCopy, chooseCategory, type, save, cancel, openSavedCopy } =
+  const { categoryId, ownWords, savedCopy, chooseCategory, type, save, openSavedCopy } =
     useCapture(share);
   const savedIn = useCategoryName(savedCopy?.categoryId ?? null);
   const isCramped = useIsCramped();
   const { isCut } = shareBody({ ...share, ownWords });
-  useAndroidBack(cancel, useIsFocused());
   return (
     <Screen fitsKeyboard>
-      <Header title={t("capture.title")} cancel={{ testID: "capture-cancel", onPress: cancel }}>
+      <Header title={t("capture.title")} cancel={{ testID: "capture-cancel" }}>
         {!isCramped && <Column width={CANCEL_WIDTH} />}
       </Header>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -12,7 +12,7 @@ import { useNoteEditor } from "@/hooks/editor/use_note_editor";
 import { GUTTER } from "@/theme/metrics";
 
 import { AttachmentsRow } from "./attachments_row";
-import { BodyField } from "./body_field";
+import { BodyCounter, BodyField } from "./body_field";
 import { TemplateOffer } from "./template_offer";
 import { Toolbar } from "./toolbar";
 
@@ -24,18 +24,8 @@ export function NoteEditor({
   categoryId?: string | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const {
-    control,
-    draft,
-    isNew,
-    startsTyping,
-    body,
-    intake,
-    preparing,
-    onCaretMoved,
-    startFrom,
-    save,
-  } = useNoteEditor(id, categoryId);
+  const { control, isNew, startsTyping, body, intake, preparing, onCaretMoved, startFrom, save } =
+    useNoteEditor(id, categoryId);
   const isEmpty = useWatch({ control, compute: isEmptyNote });
   return (
     <Screen ground="card" fitsKeyboard>
@@ -76,15 +66,10 @@ export function NoteEditor({
       >
         <FieldProblem control={control} name="url" />
       </Column>
-      <BodyField
-        body={body}
-        initialText={draft.fields.body}
-        startsTyping={startsTyping}
-        onCaretMoved={onCaretMoved}
-      />
+      <BodyField body={body} startsTyping={startsTyping} onCaretMoved={onCaretMoved} />
       <Column paddingHorizontal={GUTTER}>
         <FieldProblem control={control} name="body" />
-        <FieldCounter control={control} name="body" limit={LIMITS.body} />
+        <BodyCounter body={body} />
       </Column>
       <TemplateOffer control={control} onChoose={startFrom} />
       <Toolbar body={body} />

@@ -1,8 +1,8 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/buttons";
-import { Input } from "@/components/ui/input";
+import { Input, type InputProps } from "@/components/ui/input";
 import { Notice } from "@/components/ui/notice";
 import { ScreenSheet } from "@/components/ui/sheet";
 import { Row } from "@/components/ui/stacks";
@@ -19,6 +19,20 @@ interface AddLineSheetProps {
   onDone(): void;
 }
 
+// On a phone a sheet gets new props one render late, and a late value would undo each key.
+function LineInput({
+  initialText,
+  onChangeText,
+  ...props
+}: InputProps & { initialText: string }): ReactElement {
+  const [text, setText] = useState(initialText);
+  const change = (typed: string): void => {
+    setText(typed);
+    onChangeText?.(typed);
+  };
+  return <Input {...props} value={text} onChangeText={change} />;
+}
+
 export function AddLineSheet({ note, headingIndex, onDone }: AddLineSheetProps): ReactElement {
   const { t } = useTranslation();
   const { text, over, type, add, cancel } = useAddLine(note.id, headingIndex, onDone);
@@ -28,13 +42,13 @@ export function AddLineSheet({ note, headingIndex, onDone }: AddLineSheetProps):
     : t("note.addLine");
   return (
     <ScreenSheet title={title} onDismiss={cancel}>
-      <Input
+      <LineInput
         autoFocus
         multiline
         label={title}
         placeholder={t("editor.bodyPlaceholder")}
         testID="add-line-text"
-        value={text}
+        initialText={text}
         onChangeText={type}
         style={{ height: 104 }}
       />

@@ -10,27 +10,18 @@ import {
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { countCodePoints } from "@/core/text/length";
-import { describeProblem, formatCount } from "@/i18n/formats";
-import { useLanguage } from "@/i18n/i18n";
+import { lengthNearLimit } from "@/core/text/length";
+import { describeProblem } from "@/i18n/formats";
 
+import { Counter } from "./counter";
 import { Input, type InputProps } from "./input";
 import { Notice } from "./notice";
 import { Column } from "./stacks";
 import { Text } from "./text";
 
-const COUNTER_FROM = 0.9;
-
 export interface FieldPlace<Fields extends FieldValues, Values> {
   control: Control<Fields, unknown, Values>;
   name: FieldPathByValue<Fields, string>;
-}
-
-/** The text's length once it nears the limit, and null before. */
-function lengthNearLimit(text: string, limit: number): number | null {
-  if (text.length < limit * COUNTER_FROM) return null;
-  const length = countCodePoints(text);
-  return length < limit * COUNTER_FROM ? null : length;
 }
 
 export function FieldProblem<Fields extends FieldValues, Values>({
@@ -70,25 +61,13 @@ export function FieldCounter<Fields extends FieldValues, Values>({
   control,
   name,
   limit,
-}: FieldPlace<Fields, Values> & { limit: number }): ReactElement | null {
-  const language = useLanguage();
+}: FieldPlace<Fields, Values> & { limit: number }): ReactElement {
   const length = useWatch({
     control,
     name,
     compute: (text: string) => lengthNearLimit(text, limit),
   });
-  if (length === null) return null;
-  const isOver = length > limit;
-  return (
-    <Text
-      variant="caption"
-      bold={isOver}
-      color={isOver ? "onWarningSoft" : "muted"}
-      style={{ textAlign: "right", flexShrink: 0 }}
-    >
-      {`${formatCount(length, language)} / ${formatCount(limit, language)}`}
-    </Text>
-  );
+  return <Counter length={length} limit={limit} />;
 }
 
 export function Labelled({

@@ -65,7 +65,7 @@ export function LargeTitle({ children }: { children: string }): ReactElement {
 interface HeaderProps {
   title?: string;
   /** Shows Cancel in place of the back arrow. */
-  cancel?: { testID: string; onPress?: () => void };
+  cancel?: { testID: string };
   children?: ReactNode;
 }
 

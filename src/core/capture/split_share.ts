@@ -36,7 +36,9 @@ function takeLink(text: string, wanted: string | null): { url: string | null; re
 export function splitShare(content: SharedContent): SplitShare {
   const sentUrl = content.url.trim();
   const url = parseWebUrl(sentUrl) ? sentUrl : null;
-  const text = takeLink(url ? content.text : `${content.text}\n${sentUrl}`, url);
+  const first = takeLink(url ? content.text : `${content.text}\n${sentUrl}`, url);
+  // An app can send the link both by itself and inside its words.
+  const text = takeLink(first.rest, first.url);
   const title = takeLink(content.title, text.url);
   return { url: title.url, text: cleanText(text.rest).trim(), pageTitle: cleanLine(title.rest) };
 }

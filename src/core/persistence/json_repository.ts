@@ -130,7 +130,7 @@ export class JsonRepository implements NotebookRepository {
     await removeLeftovers(this.files, this.stored.splice(0, oldest).map(pathOf));
   }
 
-  /** A draft is rewritten twice a second. Only its last two versions are worth a file. */
+  /** A draft is rewritten every second. Only its last two versions are worth a file. */
   private async dropOutdatedChange(): Promise<void> {
     const [older, newer, newest] = this.sinceSnapshot.slice(-3);
     if (!older || !newer || !newest) return;

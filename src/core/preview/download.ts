@@ -1,7 +1,5 @@
 import axios, { type AxiosAdapter } from "axios";
 
-import { pause } from "@/core/time";
-
 const TIMEOUT_MS = 8_000;
 const MAX_BYTES = 4 * 1024 * 1024;
 // A page can arrive all at once, and taps must get through while it is parsed.
@@ -26,6 +24,12 @@ export type StreamingFetch = (url: string, request: StreamingRequest) => Promise
 /** The site answered, and asking again unprompted would get the same answer. */
 export class RefusedError extends Error {}
 
+export interface Transport {
+  fetch: StreamingFetch;
+  /** Lets the screen draw between parts of a long body. */
+  pause(): Promise<void> | void;
+}
+
 interface Download {
   accept: string;
   /** Gets the content type, and returns a reader that answers true once it has enough. */
@@ -46,6 +50,7 @@ async function readBody(
   body: ReadableStream<Uint8Array>,
   read: (bytes: Uint8Array) => boolean,
   signal: AbortSignal,
+  pause: Transport["pause"],
 ): Promise<boolean> {
   const stream = body.getReader();
   let total = 0;
@@ -65,7 +70,7 @@ async function readBody(
 
 /** One GET over https, with no cookies. The deadline covers redirects and the whole body. */
 export async function download(
-  fetch: StreamingFetch,
+  { fetch, pause }: Transport,
   url: string,
   { accept, open }: Download,
 ): Promise<{ finalUrl: string; isCapped: boolean }> {
@@ -81,7 +86,7 @@ export async function download(
     if (status < 200 || status > 299 || !response.body) throw new RefusedError(`Status ${status}`);
 
     const read = open(response.headers.get("content-type") ?? "");
-    const isCapped = await readBody(response.body, read, controller.signal);
+    const isCapped = await readBody(response.body, read, controller.signal, pause);
     return { finalUrl: response.url || secureUrl, isCapped };
   } finally {
     clearTimeout(deadline);

@@ -3,7 +3,7 @@ import { imageDimensionsFromData } from "image-dimensions";
 import { joinBytes } from "@/core/bytes";
 
 import { type PageDescription, describePage } from "./describe_page";
-import { RefusedError, type StreamingFetch, download } from "./download";
+import { RefusedError, type Transport, download } from "./download";
 import { PageTagReader } from "./page_tags";
 
 const HTML_TYPE = /^\s*(text\/html|application\/xhtml\+xml)\b/i;
@@ -17,7 +17,7 @@ export interface PreviewFetcher {
 }
 
 export class HttpPreviewFetcher implements PreviewFetcher {
-  constructor(private readonly transport: StreamingFetch) {}
+  constructor(private readonly transport: Transport) {}
 
   async fetch(url: string): Promise<PageDescription> {
     let reader: PageTagReader | undefined;

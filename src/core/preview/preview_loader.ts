@@ -17,6 +17,10 @@ export interface PreviewPorts {
   storeThumbnail(image: Uint8Array): Promise<string>;
 }
 
+function jobKey(id: string, url: string | null | undefined): string {
+  return `${id} ${url}`;
+}
+
 /** Fills in the previews of notes and of shares that are waiting to become notes. */
 export class PreviewLoader {
   private readonly running = new Map<string, Promise<void>>();
@@ -32,7 +36,7 @@ export class PreviewLoader {
   load(id: string): Promise<void> {
     const owner = this.ownerOf(id);
     if (!owner?.url || !needsFetchOnOpen(owner.preview)) return Promise.resolve();
-    const key = `${id} ${owner.url}`;
+    const key = jobKey(id, owner.url);
     const job =
       this.running.get(key) ??
       this.fetchInto(id, owner.url).finally(() => this.running.delete(key));
@@ -54,7 +58,9 @@ export class PreviewLoader {
   private async workThroughBacklog(): Promise<void> {
     this.workers++;
     for (let id = this.backlog.pop(); id && this.ports.isOnline(); id = this.backlog.pop()) {
-      await this.load(id);
+      // A fetch that was suspended with the app is about to time out, and is no new try.
+      await this.running.get(jobKey(id, this.ownerOf(id)?.url));
+      if (isUnfinished(this.ownerOf(id)?.preview ?? null)) await this.load(id);
     }
     this.workers--;
   }

@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,7 +20,6 @@ interface CaptureState {
   chooseCategory(id: string | null): void;
   type(ownWords: string): void;
   save(): Promise<void>;
-  cancel(): Promise<void>;
   openSavedCopy(): void;
 }
 
@@ -71,6 +71,11 @@ export function useCapture(share: PendingShare): CaptureState {
     if (answer === "open") openSavedCopy();
     if (answer === "save") await saveCapture(share.id, categoryId);
   };
+  // Cancel and Android's back button end this share. The screen closes once none is left.
+  usePreventRemove(true, async ({ data: { action } }) => {
+    if (action.type !== "GO_BACK") navigation.dispatch(action);
+    else if (isBlank(ownWords) || (await confirmDiscard())) await discardCapture(share.id);
+  });
   return {
     categoryId,
     ownWords,
@@ -84,9 +89,6 @@ export function useCapture(share: PendingShare): CaptureState {
       keep({ ownWords: text, categoryId });
     },
     save,
-    async cancel() {
-      if (isBlank(ownWords) || (await confirmDiscard())) await discardCapture(share.id);
-    },
     openSavedCopy,
   };
 }

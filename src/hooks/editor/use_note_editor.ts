@@ -37,7 +37,7 @@ interface Opening {
   startsTyping: boolean;
 }
 
-interface NoteEditorState extends Opening {
+interface NoteEditorState extends Omit<Opening, "draft"> {
   control: NoteControl;
   body: BodyController;
   intake: PhotoIntake;
@@ -115,7 +115,8 @@ export function useNoteEditor(id: string, presetCategoryId: string | null): Note
     await form.handleSubmit(store)();
   };
   return {
-    ...opening,
+    isNew: opening.isNew,
+    startsTyping: opening.startsTyping,
     control: form.control,
     body,
     intake,

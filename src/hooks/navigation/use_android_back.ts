@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Takes over Android's back button. The handler that was activated last gets it. */
-export function useAndroidBack(onBack: () => void, isActive = true): void {
+/** Takes over Android's back button. The handler that was mounted last gets it. */
+export function useAndroidBack(onBack: () => void): void {
   const handle = useEffectEvent(onBack);
   useEffect(() => {
-    if (Platform.OS !== "android" || !isActive) return;
+    if (Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handle();
       return true;
     });
     return () => subscription.remove();
-  }, [isActive]);
+  }, []);
 }

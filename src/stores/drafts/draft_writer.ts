@@ -1,7 +1,7 @@
 import type { Edit } from "@/core/notebook/edits";
 import { commit } from "@/stores/notebook/notebook_store";
 
-const WRITE_AFTER_MS = 400;
+const WRITE_AFTER_MS = 600;
 
 const waiting = new Set<DraftWriter>();
 

@@ -2,21 +2,32 @@ import type { TextInput, TextInputChangeEvent } from "react-native";
 import { createStore } from "zustand/vanilla";
 
 import { createTextFieldAdapter } from "@/api/text_field/text_field";
+import { LIMITS } from "@/core/limits";
 import type { TextSelection } from "@/core/notebook/records";
 import { EditHistory } from "@/core/notes/edit_history";
 import { type TextState, continueList } from "@/core/notes/text_commands";
+import { lengthNearLimit } from "@/core/text/length";
+
+// Redrawing the counter for every key would lay a long note out twice.
+const COUNT_EVERY_MS = 600;
 
 /** The body field owns its text. This follows it, and writes to it only for a command. */
 export class BodyController {
   readonly undoState = createStore(() => ({ canUndo: false, canRedo: false }));
+  readonly defaultText = createStore(() => "");
+  readonly counter = createStore<{ length: number | null }>(() => ({ length: null }));
   private readonly adapter = createTextFieldAdapter();
   private readonly history = new EditHistory();
   private field: TextInput | null = null;
+  private counting: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private state: TextState,
     private readonly onText: (text: string) => void,
-  ) {}
+  ) {
+    this.defaultText.setState(state.text);
+    this.count();
+  }
 
   readonly attach = (field: TextInput | null): void => {
     this.field = field;
@@ -45,7 +56,9 @@ export class BodyController {
     else this.follow(typed);
   }
 
-  handleSelection(selection: TextSelection): void {
+  handleSelection({ selection, text }: { selection: TextSelection; text?: string }): void {
+    // iOS reports a key's caret late, when a continued list has already moved it on.
+    if (text !== undefined && text !== this.state.text) return;
     this.state = { ...this.state, selection };
   }
 
@@ -73,6 +86,13 @@ export class BodyController {
   private follow(state: TextState): void {
     this.state = state;
     this.undoState.setState({ canUndo: this.history.canUndo, canRedo: this.history.canRedo });
+    if (this.adapter.reappliesDefault) this.defaultText.setState(state.text);
+    this.counting ??= setTimeout(() => this.count(), COUNT_EVERY_MS);
     this.onText(state.text);
+  }
+
+  private count(): void {
+    this.counting = undefined;
+    this.counter.setState({ length: lengthNearLimit(this.state.text, LIMITS.body) });
   }
 }
