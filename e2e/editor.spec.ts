@@ -165,3 +165,16 @@ test("the link needs no scheme, must be a web link, and gets a new preview when 
   await app.id("back").click();
   await expect(app.id("note-row")).toHaveCount(2);
 });
+
+test("undo takes a template back whole, title and category too, and redo brings it back", async ({
+  app,
+}) => {
+  await app.id("template-practice").click();
+  await app.id("editor-undo").click();
+  await expect(app.id("editor-title")).toHaveValue("");
+  await expect(app.id("editor-category")).toHaveText("Uncategorized");
+  await app.id("editor-redo").click();
+  await expect(app.id("editor-title")).toHaveValue(/^Practice /);
+  await expect(app.id("editor-category")).toHaveText("Practice menu");
+  await expect(app.id("editor-body")).toHaveValue(/^# Menu/);
+});

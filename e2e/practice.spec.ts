@@ -40,7 +40,7 @@ for (const { locale, strings, worked, last, category, results } of LANGUAGES) {
       await app.id("editor-save").click();
 
       for (const [session, result] of results.entries()) {
-        if (session > 0) await app.id("note-practise-again").click();
+        if (session > 0) await app.id("note-practise-again").click({ delay: 400 });
         await expect(app.id("note-progress")).toHaveText("0/3");
         await app.id("note-check").nth(session).click();
         await expect(app.id("note-check").nth(session)).toBeChecked();

@@ -49,7 +49,8 @@ test("a round waits while a tip is read, survives a kill, and names a broken rul
   await app.id("tab-notes").click();
   await app.id("note-row").click();
   await app.id("back").click();
-  await app.id("tab-rounds").click();
+  await app.id("tab-rounds").dblclick();
+  await expect(app.text("Discard your changes?")).toHaveCount(0);
   await expect(app.id("round-note-12")).toHaveValue("Aim left");
   await app.waitForDisk("Aim left");
   await page.reload();

@@ -7,7 +7,7 @@ import { PageTagReader } from "@/core/preview/page_tags";
 
 const CHUNK_BYTES = 16 * 1024;
 
-export interface SavedPage {
+interface SavedPage {
   file: string;
   url: string;
   contentType: string;

@@ -1,6 +1,6 @@
 import { getImageAsync, hasImageAsync, setStringAsync } from "expo-clipboard";
 
-export type PastedImage = { uris: string[] } | { fault: "clipboardEmpty" | "pasteDenied" };
+type PastedImage = { uris: string[] } | { fault: "clipboardEmpty" | "pasteDenied" };
 
 export async function pasteImage(): Promise<PastedImage> {
   try {

@@ -53,6 +53,11 @@ export function TabNavigator(): ReactElement {
           key={name}
           name={name}
           component={component}
+          listeners={({ navigation }) => ({
+            // By default a second tap would close a round in progress.
+            tabPress: (event) =>
+              name === "Rounds" && navigation.isFocused() && event.preventDefault(),
+          })}
           options={{
             title: t(`tabs.${name}`),
             tabBarButtonTestID: `tab-${name.toLowerCase()}`,

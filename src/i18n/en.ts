@@ -238,6 +238,7 @@ export const en = {
       "A file couldn't be read or written. Free some space and try again. Your notebook is unchanged.",
     photosLeftOut_one: "{{count}} photo couldn't be read, and is not in the backup.",
     photosLeftOut_other: "{{count}} photos couldn't be read, and are not in the backup.",
+    roundLeftOut: "The round that you are entering isn't saved yet, so it is not in this backup.",
     question: "Backup of {{date}}",
     count: "{{list}}: {{number}}",
     explanation:

@@ -46,6 +46,13 @@ describe("splitting a share", () => {
     ["One\r\nhttps://example.com/a\r\nTwo", "https://example.com/a", "One\r\nTwo"],
     ["http:// is how https://example.com starts", "https://example.com", "http:// is how starts"],
     ["Look https://example.com/a\nhttps://example.com/a", "https://example.com/a", "Look"],
+    [
+      "https://www.instagram.com/reel/Cabc/これ良かった",
+      "https://www.instagram.com/reel/Cabc/",
+      "これ良かった",
+    ],
+    ["https://vt.tiktok.com/ZSabc/見て", "https://vt.tiktok.com/ZSabc/", "見て"],
+    ["https://www.youtube.com/hashtag/ゴルフ", "https://www.youtube.com/hashtag/ゴルフ", ""],
     ["javascript:alert(1)", null, "javascript:alert(1)"],
   ])("%s", (text, url, rest) => {
     expect(splitShare(sent({ text }))).toMatchObject({ url, text: rest });
@@ -97,6 +104,10 @@ describe("the note's body", () => {
   test.each([
     [{ text: "See LAG DRILL here" }, "See LAG DRILL here"],
     [{ preview: aPreview({ title: "Lag drill" }) }, ""],
+    [
+      { pageTitle: "グリーンの読み方｜ゴルフ", preview: aPreview({ title: "グリーンの読み方" }) },
+      "",
+    ],
     [{ pageTitle: "Lag drill - YouTube", preview: aPreview({ title: "Lag drill" }) }, ""],
     [{ preview: aPreview({ title: "youtu.be", status: "failed" }) }, "Lag drill"],
   ])("takes the page title only when nothing else has it", (fields, body) => {

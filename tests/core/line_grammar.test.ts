@@ -91,3 +91,12 @@ test("the reading view shows every line that has words", () => {
     SEEDED,
   );
 });
+
+test.each([
+  ["Words", null],
+  ["# Menu\n# What worked\n# Next time", 1],
+  ["# Focus\n# Drills", 1],
+  ["# What worked\n# My own heading", null],
+])("a line added to %j usually goes under line %j", (body, heading) => {
+  expect(readingView(body).usualHeading).toBe(heading);
+});

@@ -87,6 +87,8 @@ test.each([
   [{ title: "Mine", preview: aPreview(), body: "Words" }, "", ["Mine", "Words"]],
   [{ preview: aPreview() }, "lag", ["[Lag] putting drill", ""]],
   [{ title: "Mine", preview: aPreview() }, "lag", ["Mine", "[Lag] putting drill"]],
+  [{ preview: aPreview(), body: "Lag putting drill\nPace" }, "", ["Lag putting drill", "Pace"]],
+  [{ title: "T", body: "# Last time\n## What worked\nOld\n# Menu\n- [ ] 30y" }, "", ["T", "30y"]],
   [{ body: "First line\nSecond line" }, "", ["First line", "Second line"]],
   [{ body: "# Focus\n\n- **Tempo**\n# Fix\nOne\n> Stay low" }, "", ["Tempo", "Stay low"]],
   [{ title: "T", body: "a\r\n- [ ] ﾊﾞﾝｶｰ 10球" }, "ばんかー", ["T", "[ﾊﾞﾝｶｰ] 10球"]],

@@ -1,6 +1,6 @@
 import { MemoryFileStore } from "@/core/persistence/memory_file_store";
 
-export type Fault = "kill" | "tornWrite" | "fullDisk";
+type Fault = "kill" | "tornWrite" | "fullDisk";
 
 /** Files that fail at a chosen step. After a kill or a torn write, nothing reaches them again. */
 export class FaultyFiles extends MemoryFileStore {

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 /** Stored files by path. Bytes are written as arrays of numbers. */
-export type BrowserFiles = Record<string, string | number[]>;
+type BrowserFiles = Record<string, string | number[]>;
 
 /** Writes `changes` into the web build's file store, and returns what it holds if asked to. */
 async function withFiles(page: Page, changes: BrowserFiles | null): Promise<BrowserFiles> {

@@ -1,7 +1,7 @@
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { openSettings } from "expo-linking";
 
-export type PickedPhotos = { uris: string[] } | { fault: "libraryDenied" | "unreadable" };
+type PickedPhotos = { uris: string[] } | { fault: "libraryDenied" | "unreadable" };
 
 /** The system's picker needs no permission of its own, but the system can still refuse it. */
 export async function pickPhotos(selectionLimit: number): Promise<PickedPhotos> {

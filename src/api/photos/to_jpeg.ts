@@ -4,7 +4,7 @@ import { scratch } from "@/api/scratch/scratch";
 
 const QUALITY = 0.85;
 
-export interface Jpeg {
+interface Jpeg {
   bytes: Uint8Array;
   width: number;
   height: number;

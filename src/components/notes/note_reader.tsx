@@ -29,6 +29,7 @@ import { LinkCard } from "./link_card";
 import { NoteBody } from "./note_body";
 import { NoteHeader } from "./note_header";
 
+const DOUBLE_TAP_MS = 400;
 const NO_WORDS: readonly string[] = [];
 
 const styles = StyleSheet.create({
@@ -94,6 +95,8 @@ function OpenNote({ note, words }: { note: Note; words: readonly string[] }): Re
 
   const addUnder = (headingIndex: number | null): void => setAdding({ headingIndex });
   const practiseAgain = (): void => {
+    // The new note has this button in the same place, where a double tap would land.
+    if (Math.abs(Date.now() - Date.parse(note.createdAt)) < DOUBLE_TAP_MS) return;
     const next = startNextPractice(note);
     navigation.push(next.isSaved ? "NoteDetail" : "NoteEditor", { id: next.id });
   };
@@ -131,7 +134,7 @@ function OpenNote({ note, words }: { note: Note; words: readonly string[] }): Re
           label={t("note.addLine")}
           testID="note-add-line"
           style={styles.action}
-          onPress={() => addUnder(null)}
+          onPress={() => addUnder(view.usualHeading)}
         />
         {view.progress && (
           <Button

@@ -8,22 +8,24 @@ import { Text } from "@/components/ui/text";
 import { toastStore } from "@/stores/ui/toast_store";
 import { GUTTER, RADIUS } from "@/theme/metrics";
 
+// Clear of the tab bar and the floating button.
+const ABOVE_BUTTONS = 150;
+
 export function Toast(): ReactElement {
   const message = useStore(toastStore, (state) => state.message);
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     // iOS has no live regions.
     if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
-  // At the top, where neither the keyboard nor the main button is.
   return (
     <Column
       role="status"
       aria-live="polite"
       pointerEvents="none"
       position="absolute"
-      top={top + 8}
+      bottom={bottom + ABOVE_BUTTONS}
       left={GUTTER}
       right={GUTTER}
       alignItems="center"

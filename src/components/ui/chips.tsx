@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 
 import { GUTTER, RADIUS } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed_styles";
@@ -88,12 +88,15 @@ export function Chips<Value>({
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
-  const first = useRef(selected);
+  const chosen = useRef(selected);
 
   // The choice can change without a tap, as with "Show all" or the club last used.
-  useEffect(() => reveal(strip.current, offsets.current.get(selected)), [selected]);
+  useEffect(() => {
+    chosen.current = selected;
+    reveal(strip.current, offsets.current.get(selected));
+  }, [selected]);
   const place = (value: Value, x: number): void => {
-    if (value === first.current && !offsets.current.has(value)) reveal(strip.current, x);
+    if (value === chosen.current) reveal(strip.current, x);
     offsets.current.set(value, x);
   };
 
@@ -116,7 +119,8 @@ export function Chips<Value>({
     <ScrollView
       ref={strip}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A mouse has no other way to scroll sideways.
+      showsHorizontalScrollIndicator={Platform.OS === "web"}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
     >

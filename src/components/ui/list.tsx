@@ -1,13 +1,13 @@
-import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { Activity, type ReactElement, type ReactNode, type Ref } from "react";
-import { Platform, View } from "react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { View } from "react-native";
 
 import { KEYBOARD_SCROLLABLE } from "@/config/keyboard_focus";
 import { FLOATING_CLEARANCE, GUTTER, RADIUS } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed_styles";
 
 import { ListSlot } from "./list_slot/list_slot";
+import { WhileInFront } from "./while_in_front/while_in_front";
 
 // By default the list would hold its place, and hide a new first row above the top.
 const FOLLOW_THE_DATA = { disabled: true };
@@ -32,10 +32,8 @@ export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
   const styles = useStyles();
-  // In a browser a covered screen has no size, and rows that measure zero would all be drawn.
-  const isHidden = !useIsFocused() && Platform.OS === "web";
   return (
-    <Activity mode={isHidden ? "hidden" : "visible"}>
+    <WhileInFront>
       <FlashList
         contentContainerStyle={styles.content}
         CellRendererComponent={ListSlot}
@@ -45,7 +43,7 @@ export function List<Item>(
         maintainVisibleContentPosition={FOLLOW_THE_DATA}
         {...props}
       />
-    </Activity>
+    </WhileInFront>
   );
 }
 

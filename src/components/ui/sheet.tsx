@@ -31,7 +31,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactElement 
   useAndroidBack(onDismiss);
 
   return (
-    <Dialog modal open>
+    <Dialog modal open disableRemoveScroll>
       <Dialog.Portal aria-label={title}>
         <KeyboardAvoidingView
           behavior="padding"

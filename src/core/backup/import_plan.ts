@@ -12,7 +12,7 @@ export type ImportMode = "replace" | "merge";
 
 export type ImportReport = Record<RecordList, { added: number; updated: number }>;
 
-export interface ImportPlan {
+interface ImportPlan {
   edits: Edit[];
   report: ImportReport;
 }
@@ -32,7 +32,7 @@ function write<List extends RecordList>(
   plan.report[list][isNew ? "added" : "updated"]++;
 }
 
-export function planReplace(notebook: Notebook, backup: Backup): ImportPlan {
+function planReplace(notebook: Notebook, backup: Backup): ImportPlan {
   const plan = emptyPlan();
   for (const table of [...RECORD_LISTS, "photos"] as const) {
     notebook[table].list().forEach(({ id }) => plan.edits.push(drop(table, id)));
@@ -63,7 +63,7 @@ function mergeNote(local: Note, incoming: Note): Note {
   return pinned === winner.pinned ? winner : { ...winner, pinned };
 }
 
-export function planMerge(notebook: Notebook, backup: Backup, newId: () => string): ImportPlan {
+function planMerge(notebook: Notebook, backup: Backup, newId: () => string): ImportPlan {
   const plan = emptyPlan();
   const mergeTable = (table: "categories" | "clubs"): Map<string, string> => {
     const { changed, idHere } = mergeLabels(notebook[table].list(), backup[table]);

@@ -1,7 +1,7 @@
 import { nameKeysOf } from "@/core/labels/built_ins";
 import type { Label } from "@/core/notebook/records";
 
-export interface MergedLabels {
+interface MergedLabels {
   /** Labels to add or overwrite. */
   changed: Label[];
   /** For each id in the file, the id that its notes or entries get here. */

@@ -42,7 +42,7 @@ export interface BackupSource {
   read(length: number): Promise<Uint8Array>;
 }
 
-export interface ReadPorts {
+interface ReadPorts {
   files: FileStore;
   newId(): string;
   onProgress: ProgressListener;

@@ -18,7 +18,7 @@ const FLUSH_CHARACTERS = 32 * 1024;
 // A multiple of three, so that only the last slice is padded.
 const BASE64_SLICE_BYTES = 72 * 1024;
 
-export interface WritePorts {
+interface WritePorts {
   files: FileStore;
   append(bytes: Uint8Array): Promise<void>;
   onProgress: ProgressListener;

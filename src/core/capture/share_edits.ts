@@ -36,7 +36,7 @@ export function shareBody(share: PendingShare): { body: string; isCut: boolean }
   const previewTitle = share.preview?.status === "ok" ? share.preview.title : "";
   const title = fold(share.pageTitle);
   // A browser's title is often the preview's with the site's name after it.
-  const bareTitle = title.replace(/ [-–|] [^-–|]*$/, "");
+  const bareTitle = title.replace(/( [-–] |\s*\|)[^-–|]*$/, "");
   const hasTitle =
     fold(share.text).includes(title) ||
     fold(previewTitle).includes(title) ||

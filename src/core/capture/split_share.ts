@@ -9,7 +9,7 @@ export interface SharedContent {
   url: string;
 }
 
-export interface SplitShare {
+interface SplitShare {
   url: string | null;
   text: string;
   pageTitle: string;

@@ -15,7 +15,7 @@ export const NAME_LIMITS: Readonly<Record<LabelTable, number>> = {
   clubs: LIMITS.clubName,
 };
 
-export interface LabelFields {
+interface LabelFields {
   name: string;
 }
 
@@ -60,7 +60,7 @@ export function moveLabel(notebook: Notebook, table: LabelTable, from: number, t
   );
 }
 
-export interface LabelRemoval {
+interface LabelRemoval {
   /** The notes or speed entries that carry the label. */
   uses: number;
   /** Null when the label has to stay. */

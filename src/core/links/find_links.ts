@@ -2,9 +2,10 @@ import { Autolinker } from "autolinker";
 
 import { LIMITS } from "@/core/limits";
 
+import { siteOf } from "./sites";
 import { parseWebUrl } from "./web_url";
 
-export interface FoundLink {
+interface FoundLink {
   url: string;
   start: number;
   end: number;
@@ -20,6 +21,9 @@ const FROM_CJK = new RegExp(`[${CJK}][^${NEVER_IN_LINK}]*`, "y");
 // follows a short prefix as in /7番アイアン. After a host, a token or a word it is the sentence.
 const ENDS_IN_HOST_OR_TOKEN = /^https?:\/\/[^/?#]+$|[\w-]{4}[a-z\d]$|[\w-]{11}$|==$|=[\w-]+=$/i;
 const ENDS_IN_WORD = /[a-z\d)]$/i;
+// On the sites that we know, only a search, a tag or a channel has such a name.
+const OPENS_A_NAME = /([=@]|\/(hashtag|tags?|c)\/)[^/?&]{0,4}$/;
+const HOST = /\/\/([^/?#]+)/;
 const HIRAGANA = /[ぁ-ん]/;
 // Autolinker takes these for punctuation, but share tokens end in them.
 const TOKEN_TAIL = /^[-_=]+/;
@@ -35,6 +39,7 @@ function cjkTail(head: string, text: string, at: number): string {
   const next = text.charAt(at);
   const isSentence =
     next === "を" ||
+    (!OPENS_A_NAME.test(head) && siteOf(HOST.exec(head)?.[1]?.toLowerCase() ?? "") !== undefined) ||
     ENDS_IN_HOST_OR_TOKEN.test(head) ||
     (HIRAGANA.test(next) && ENDS_IN_WORD.test(head));
   FROM_CJK.lastIndex = at;

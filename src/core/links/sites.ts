@@ -2,7 +2,7 @@ import type { LinkKind } from "@/core/notebook/records";
 
 import { isOnDomain } from "./web_url";
 
-export interface Site {
+interface Site {
   domains: readonly string[];
   kind?: LinkKind;
   /** Finds the id of the video or post in the host, path and query. */

@@ -5,7 +5,7 @@ const LONGEST_BURST_MS = 5_000;
 const MAX_STEPS = 200;
 
 /** Undo and redo, where a step is one command or one burst of typing. */
-export class EditHistory<State extends TextState = TextState> {
+export class EditHistory<State extends TextState> {
   private readonly past: State[] = [];
   private future: State[] = [];
   private burst: { startedAt: number; lastAt: number } | null = null;

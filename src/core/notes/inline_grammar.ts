@@ -1,6 +1,6 @@
 import { findLink } from "@/core/links/find_links";
 
-export interface Span {
+interface Span {
   text: string;
   bold: boolean;
   /** The span is a link, and its text is the address. */

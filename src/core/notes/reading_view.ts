@@ -16,6 +16,8 @@ export interface ReadingView {
   keyPoints: string[];
   sections: ReadingSection[];
   progress: Progress | null;
+  /** Where "Add a line" goes in a note that ends in a template's section. Null is the very end. */
+  usualHeading: number | null;
 }
 
 /** How a body is laid out for reading: the key points on top, then a card for each section. */
@@ -26,7 +28,10 @@ export function readingView(body: string): ReadingView {
   const opening = lines.findIndex((line) => line.kind !== "key" && !isBlank(line.text));
   const isFilled = (index: number): boolean => !isBlank(lines[index]?.text ?? "");
 
-  const sections = sectionsOf(lines).flatMap(({ role, start, end }) => {
+  const parts = sectionsOf(lines);
+  const last = parts[parts.length - 1];
+  const usual = last?.role ? (parts.find(({ role }) => role === "worked") ?? last) : undefined;
+  const sections = parts.flatMap(({ role, start, end }) => {
     const shown: ReadingSection["lines"] = [];
     for (let index = Math.max(start, opening); opening >= 0 && index < end; index++) {
       // Of several blank lines, one makes the gap.
@@ -37,7 +42,12 @@ export function readingView(body: string): ReadingView {
     return shown.length > 0 ? { takesLines: role !== null && role !== "last", lines: shown } : [];
   });
   const keyPoints = lines.filter((line) => line.kind === "key" && !isBlank(line.text));
-  return { keyPoints: keyPoints.map((line) => line.text), sections, progress: progressOf(lines) };
+  return {
+    keyPoints: keyPoints.map((line) => line.text),
+    sections,
+    progress: progressOf(lines),
+    usualHeading: usual?.start ?? null,
+  };
 }
 
 /** The first line with a match, and how far through that line the match is, from 0 to 1. */

@@ -26,7 +26,7 @@ const ROLES_BY_HEADING = new Map(
 );
 
 /** The lines from `start` up to `end`. All but a note's opening lines begin with their heading. */
-export interface Section {
+interface Section {
   role: SectionRole | null;
   start: number;
   end: number;

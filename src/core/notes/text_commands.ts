@@ -12,7 +12,7 @@ export interface TextState {
 const MARKERS = { check: "- [ ] ", bullet: "- ", heading: "# ", key: "> " } as const;
 const BOLD_MARK = "**";
 
-export type LineCommand = keyof typeof MARKERS;
+type LineCommand = keyof typeof MARKERS;
 
 export function withCaret(text: string, at: number): TextState {
   return { text, selection: { start: at, end: at } };

@@ -10,7 +10,7 @@ import { MAX_TRIES, isUnfinished, needsFetchOnOpen, placeholderPreview } from ".
 
 const PARALLEL_FETCHES = 3;
 
-export interface PreviewPorts {
+interface PreviewPorts {
   fetcher: PreviewFetcher;
   isOnline(): boolean;
   /** Stores a downscaled copy of the image and returns its path. */

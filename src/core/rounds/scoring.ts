@@ -7,13 +7,13 @@ export const HOLES_IN_ROUND = 18;
 export const STROKES: NumberRule = { code: "strokes", min: 1, max: 15, decimals: 0 };
 export const NINE_SCORE: NumberRule = { code: "nineScore", min: 9, max: 135, decimals: 0 };
 
-export type Score = Pick<Round, "out" | "in" | "total">;
+type Score = Pick<Round, "out" | "in" | "total">;
 
 export interface Scorecard extends Pick<Round, "outManual" | "inManual"> {
   holes: readonly { strokes: number | null }[];
 }
 
-export interface RoundStats {
+interface RoundStats {
   counted: number;
   best: number | null;
   average: number | null;

@@ -5,7 +5,7 @@ export const ALL_CATEGORIES = Symbol("all categories");
 /** A category's id, null for Uncategorized, or every category. */
 export type CategoryFilter = string | null | typeof ALL_CATEGORIES;
 
-export interface Found {
+interface Found {
   /** The first matches, up to the limit. */
   notes: readonly Note[];
   /** Matches of the words that the category filter hides. */

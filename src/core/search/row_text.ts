@@ -5,7 +5,7 @@ import type { Progress } from "@/core/notes/practice";
 import { type Stretch, matchRanges, stretchesOf } from "./highlight";
 import { matchSnippet } from "./snippet";
 
-export interface RowText {
+interface RowText {
   title: Stretch[];
   snippet: Stretch[];
   progress: Progress | null;

@@ -15,7 +15,7 @@ const TYPED_NUMBER = /^(\d+)(?:[.,。、](\d))?$/;
 // Only the full-width block: NFKC would also read "9²" as 92.
 const FULL_WIDTH = /[！-～]/g;
 
-export function fitsRule(value: number, rule: NumberRule): boolean {
+function fitsRule(value: number, rule: NumberRule): boolean {
   const scale = 10 ** rule.decimals;
   return value >= rule.min && value <= rule.max && Math.round(value * scale) / scale === value;
 }

@@ -19,7 +19,7 @@ interface EditorDraftOptions<Fields extends FieldValues, Values> {
   isBusy?: boolean;
 }
 
-export interface EditorDraft {
+interface EditorDraft {
   /** For a change outside the form, such as the caret's place. */
   touch(): void;
   /**

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { type Control, useForm } from "react-hook-form";
+import { type Control, type UseFormReturn, useForm } from "react-hook-form";
 
 import { lightHaptic } from "@/api/haptics";
 import { drop, put } from "@/core/notebook/edits";
@@ -14,13 +14,13 @@ import {
   noteFieldsOf,
   noteForm,
 } from "@/core/notes/note_form";
-import { type TemplateId, applyTemplate, firstBlankOf } from "@/core/notes/templates";
+import { type TemplateId, applyTemplate, firstBlankOf, hasOwnTitle } from "@/core/notes/templates";
 import { withCaret } from "@/core/notes/text_commands";
 import { now } from "@/core/time";
 import { useEditorDraft } from "@/hooks/drafts/use_editor_draft";
 import { useScreenExits } from "@/hooks/navigation/use_app_navigation";
 import { usePhotoIntake } from "@/hooks/photos/use_photo_intake";
-import { BodyController } from "@/stores/editor/body_controller";
+import { BodyController, type Revert } from "@/stores/editor/body_controller";
 import { currentNotebook } from "@/stores/notebook/notebook_store";
 import { savedToMessage } from "@/stores/notes/category_names";
 import { templateContext } from "@/stores/notes/note_actions";
@@ -60,6 +60,18 @@ function open(id: string, categoryId: string | null): Opening {
   };
 }
 
+/** Sets what a template sets besides the body. A title of the user's own stays. */
+function setTemplateFields(
+  form: UseFormReturn<NoteFields, unknown, NoteValues>,
+  fields: NoteFields,
+): Revert {
+  const before = { ...form.getValues() };
+  if (!hasOwnTitle(before)) form.setValue("title", fields.title);
+  form.setValue("templateTitle", fields.templateTitle);
+  form.setValue("categoryId", fields.categoryId);
+  return () => setTemplateFields(form, before);
+}
+
 export function useNoteEditor(id: string, presetCategoryId: string | null): NoteEditorState {
   const exits = useScreenExits();
   const [opening] = useState(() => open(id, presetCategoryId));
@@ -92,9 +104,10 @@ export function useNoteEditor(id: string, presetCategoryId: string | null): Note
 
   const startFrom = (template: TemplateId): void => {
     const filled = applyTemplate(template, form.getValues(), templateContext());
-    for (const name of ["title", "templateTitle", "categoryId"] as const)
-      form.setValue(name, filled[name]);
-    body.run(() => withCaret(filled.body, firstBlankOf(filled.body)));
+    body.run(
+      () => withCaret(filled.body, firstBlankOf(filled.body)),
+      setTemplateFields(form, filled),
+    );
   };
   const store = (values: NoteValues): void => {
     if (isEmptyNote(form.getValues())) return;

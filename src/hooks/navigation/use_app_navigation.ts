@@ -4,13 +4,13 @@ import { useEffect } from "react";
 
 import type { RootRoutes, RoundsRoutes } from "@/config/routes";
 
-export type AppNavigation = NativeStackNavigationProp<RootRoutes & RoundsRoutes>;
+type AppNavigation = NativeStackNavigationProp<RootRoutes & RoundsRoutes>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }
 
-export interface ScreenExits {
+interface ScreenExits {
   close(): void;
   /** Shows the note in this screen's place, or goes back when the note is already underneath. */
   closeToNote(id: string): void;

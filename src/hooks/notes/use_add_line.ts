@@ -9,8 +9,10 @@ import { addLine } from "@/core/notes/practice";
 import { isBlank, overLimit } from "@/core/text/length";
 import { now } from "@/core/time";
 import { useDraftWriter } from "@/hooks/drafts/use_draft_writer";
+import { i18n } from "@/i18n/i18n";
 import { commit, currentNotebook } from "@/stores/notebook/notebook_store";
 import { confirmDiscard } from "@/stores/ui/question_store";
+import { toastWhenSaved } from "@/stores/ui/toast_store";
 
 interface AddLineState {
   text: string;
@@ -61,6 +63,7 @@ export function useAddLine(
     writer.cancel();
     lightHaptic();
     void commit([...replaceBody(note, body), dropDraft]);
+    toastWhenSaved(i18n.t("common.saved"));
     onDone();
   };
   const cancel = async (): Promise<void> => {

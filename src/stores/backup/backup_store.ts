@@ -74,6 +74,8 @@ export function exportNotebook(): Promise<void> {
       );
       await file.deliver();
       void commit([changeSettings(currentNotebook(), { lastExportAt: now() })]);
+      if (currentNotebook().roundDrafts.list().length > 0)
+        await ask({ title: i18n.t("backup.roundLeftOut") });
       if (count > 0) await ask({ title: i18n.t("backup.photosLeftOut", { count }) });
     } catch (error) {
       file.discard();

@@ -11,13 +11,18 @@ import { lengthNearLimit } from "@/core/text/length";
 // Redrawing the counter for every key would lay a long note out twice.
 const COUNT_EVERY_MS = 600;
 
+/** Takes back a change outside the body, and returns the way to make it again. */
+export type Revert = () => Revert;
+
+type Step = TextState & { revert?: Revert };
+
 /** The body field owns its text. This follows it, and writes to it only for a command. */
 export class BodyController {
   readonly undoState = createStore(() => ({ canUndo: false, canRedo: false }));
   readonly defaultText = createStore(() => "");
   readonly counter = createStore<{ length: number | null }>(() => ({ length: null }));
   private readonly adapter = createTextFieldAdapter();
-  private readonly history = new EditHistory();
+  private readonly history = new EditHistory<Step>();
   private field: TextInput | null = null;
   private counting: ReturnType<typeof setTimeout> | undefined;
 
@@ -62,16 +67,19 @@ export class BodyController {
     this.state = { ...this.state, selection };
   }
 
-  run(command: (state: TextState) => TextState): void {
+  run(command: (state: TextState) => TextState, revert?: Revert): void {
     const before = this.current();
     const after = command(before);
-    if (after.text !== before.text) this.history.recordCommand(before);
+    if (after.text !== before.text) this.history.recordCommand({ ...before, revert });
     this.write(after);
   }
 
   step(direction: "undo" | "redo"): void {
-    const state = this.history[direction](this.current());
-    if (state) this.write(state);
+    const current: Step = this.current();
+    const step = this.history[direction](current);
+    if (!step) return;
+    current.revert = step.revert?.();
+    this.write({ text: step.text, selection: step.selection });
   }
 
   private current(): TextState {
