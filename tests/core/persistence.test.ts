@@ -129,6 +129,13 @@ test("a failed write keeps the state, and counts as saved only after a retry", a
   expect(bodies(await restart(store))).toEqual(["a", "b", "c"]);
 });
 
+test("a notebook that was handed over writes nothing more", async () => {
+  const store = await openWith(putNotes({ body: "a" }));
+  store.close();
+  expect(await store.commit(putNotes({ body: "late" }))).toBe(false);
+  expect(bodies(await restart(store))).toEqual(["a"]);
+});
+
 test("a damaged snapshot loses nothing, is reported and is kept", async () => {
   const store = await withManyChanges(130);
   expect(pathsOf(store, "snapshot")).toHaveLength(2);

@@ -12,6 +12,7 @@ export class OpenNotebook {
   saveFailed = false;
   onChange: () => void = () => undefined;
 
+  private isClosed = false;
   private unsaved = new Map<string, Edit>();
   private waitingForSave: (() => void)[] = [];
   private readonly releasedPictures = new Set<string>();
@@ -85,6 +86,12 @@ export class OpenNotebook {
     });
   }
 
+  /** Ends all writing, so that a late preview cannot reach files that another writer now has. */
+  close(): void {
+    this.isClosed = true;
+    this.onChange = () => undefined;
+  }
+
   private apply(edit: Edit): void {
     const kept = picturesOf(edit.table, edit.record);
     const before = picturesOf(edit.table, this.notebook[edit.table].get(edit.id));
@@ -99,6 +106,7 @@ export class OpenNotebook {
   }
 
   private async writeUnsaved(): Promise<boolean> {
+    if (this.isClosed) return false;
     const batch = this.unsaved;
     this.unsaved = new Map();
     try {

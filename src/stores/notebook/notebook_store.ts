@@ -45,6 +45,7 @@ export async function openNotebook(collectUnsaved: () => void): Promise<boolean>
     if (phase === "opening") return false;
     collectUnsaved();
     if (opened && !(await opened.flush())) return false;
+    opened?.close();
     notebookStore.setState({ phase: "elsewhere" });
     return true;
   };
