@@ -34,7 +34,7 @@ const NO_WORDS: readonly string[] = [];
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER, gap: 10 },
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
 });
 
 function NoteTitle({
@@ -130,7 +130,7 @@ function OpenNote({ note, words }: { note: Note; words: readonly string[] }): Re
         <Button
           inBar
           look="secondary"
-          icon="plus"
+          icon={view.progress ? undefined : "plus"}
           label={t("note.addLine")}
           testID="note-add-line"
           style={styles.action}

@@ -70,6 +70,7 @@ export function Text({
   const inks = useInks();
   return (
     <NativeText
+      aria-level={props.role === "heading" ? 1 : undefined}
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       style={[
         textStyles[variant],
