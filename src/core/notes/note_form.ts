@@ -3,9 +3,10 @@ import { z } from "zod";
 import { LIMITS } from "@/core/limits";
 import { typedUrl } from "@/core/links/web_url";
 import type { Notebook } from "@/core/notebook/notebook";
-import type { Note, NoteFields, Photo } from "@/core/notebook/records";
+import type { Note, NoteDraft, NoteFields, Photo } from "@/core/notebook/records";
 import { isBlank } from "@/core/text/length";
 import { typedLine, typedText } from "@/core/text/rules";
+import { now } from "@/core/time";
 
 import { hasOwnTitle, isUnwritten } from "./templates";
 
@@ -32,6 +33,15 @@ export function noteFieldsOf(notebook: Notebook, note: Note): NoteFields {
   const { title, body, url, categoryId } = note;
   const photos = photosOf(notebook, note);
   return { title, body, url: url ?? "", categoryId, photos, templateTitle: "" };
+}
+
+export function newNoteDraft(
+  id: string,
+  base: NoteFields,
+  fields: NoteFields,
+  caret: number = fields.body.length,
+): NoteDraft {
+  return { id, base, fields, selection: { start: caret, end: caret }, createdAt: now() };
 }
 
 export function isEmptyNote(fields: NoteFields): boolean {

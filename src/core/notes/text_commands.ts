@@ -1,7 +1,7 @@
 import type { TextSelection } from "@/core/notebook/records";
 import { isBlank } from "@/core/text/length";
 
-import { splitAtBold } from "./inline_grammar";
+import { plainText, splitAtBold } from "./inline_grammar";
 import { type Line, formatLine, isListItem, nextItemPrefix, parseLine } from "./line_grammar";
 
 export interface TextState {
@@ -119,7 +119,7 @@ export function toggleBold(state: TextState): TextState {
     splitAtBold(line.text).every((stretch, index) => index % 2 === 1 || isBlank(stretch)),
   );
   const changed = lines.map((line) => {
-    const plain = splitAtBold(line.text).join("");
+    const plain = plainText(line.text);
     return formatLine({ ...line, text: isAllBold ? plain : plain.replace(/\S(.*\S)?/, "**$&**") });
   });
   return replace({ start, end: selection.end }, changed.join("\n"));

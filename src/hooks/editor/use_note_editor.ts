@@ -11,12 +11,12 @@ import {
   blankNoteFields,
   hasNoteChanged,
   isEmptyNote,
+  newNoteDraft,
   noteFieldsOf,
   noteForm,
 } from "@/core/notes/note_form";
 import { type TemplateId, applyTemplate, firstBlankOf, hasOwnTitle } from "@/core/notes/templates";
 import { withCaret } from "@/core/notes/text_commands";
-import { now } from "@/core/time";
 import { useEditorDraft } from "@/hooks/drafts/use_editor_draft";
 import { useScreenExits } from "@/hooks/navigation/use_app_navigation";
 import { usePhotoIntake } from "@/hooks/photos/use_photo_intake";
@@ -52,9 +52,8 @@ function open(id: string, categoryId: string | null): Opening {
   const note = notebook.notes.get(id);
   const kept = notebook.noteDrafts.get(id);
   const base = note ? noteFieldsOf(notebook, note) : blankNoteFields(categoryId);
-  const { selection } = withCaret(base.body, base.body.length);
   return {
-    draft: kept ?? { id, base, fields: base, selection, createdAt: now() },
+    draft: kept ?? newNoteDraft(id, base, base),
     isNew: !note,
     startsTyping: !note || kept !== undefined,
   };

@@ -4,10 +4,9 @@ import { lightHaptic } from "@/api/haptics";
 import { LIMITS } from "@/core/limits";
 import { drop, put } from "@/core/notebook/edits";
 import { replaceBody } from "@/core/notes/note_edits";
-import { noteFieldsOf } from "@/core/notes/note_form";
+import { newNoteDraft, noteFieldsOf } from "@/core/notes/note_form";
 import { addLine } from "@/core/notes/practice";
 import { isBlank, overLimit } from "@/core/text/length";
-import { now } from "@/core/time";
 import { useDraftWriter } from "@/hooks/drafts/use_draft_writer";
 import { i18n } from "@/i18n/i18n";
 import { commit, currentNotebook } from "@/stores/notebook/notebook_store";
@@ -42,16 +41,7 @@ export function useAddLine(
       if (!note || isBlank(typed)) return [dropDraft];
       const base = noteFieldsOf(currentNotebook(), note);
       const body = addLine(note.body, headingIndex, typed);
-      const end = body.length;
-      return [
-        put("noteDrafts", {
-          id,
-          base,
-          fields: { ...base, body },
-          selection: { start: end, end },
-          createdAt: now(),
-        }),
-      ];
+      return [put("noteDrafts", newNoteDraft(id, base, { ...base, body }))];
     });
   };
   const add = (): void => {

@@ -5,10 +5,9 @@ import { parseWebUrl } from "@/core/links/web_url";
 import { put } from "@/core/notebook/edits";
 import type { Note } from "@/core/notebook/records";
 import { saveNote, tickDrill } from "@/core/notes/note_edits";
-import { blankNoteFields, noteForm } from "@/core/notes/note_form";
+import { blankNoteFields, newNoteDraft, noteForm } from "@/core/notes/note_form";
 import { nextPracticeBody } from "@/core/notes/practice";
 import { type TemplateContext, applyTemplate } from "@/core/notes/templates";
-import { now } from "@/core/time";
 import { formatDate } from "@/i18n/formats";
 import { currentLanguage, i18n } from "@/i18n/i18n";
 import { commit, currentNotebook } from "@/stores/notebook/notebook_store";
@@ -41,9 +40,7 @@ export function startNextPractice(source: Note): { id: string; isSaved: boolean 
     void commit(saveNote(context.notebook, id, base, values));
     toastWhenSaved(savedToMessage(values.categoryId));
   } else {
-    void commit([
-      put("noteDrafts", { id, base, fields, selection: { start: 0, end: 0 }, createdAt: now() }),
-    ]);
+    void commit([put("noteDrafts", newNoteDraft(id, base, fields, 0))]);
   }
   return { id, isSaved: values !== undefined };
 }
