@@ -5,7 +5,7 @@ import { scratch } from "@/api/scratch/scratch";
 import { shares } from "@/api/shares/shares";
 import { acceptShare, forgetSourceApp } from "@/stores/capture/capture_actions";
 import { flushDrafts } from "@/stores/drafts/draft_writer";
-import { notebookStore, openNotebook } from "@/stores/notebook/notebook_store";
+import { notebookStore, openNotebook, openedNotebook } from "@/stores/notebook/notebook_store";
 import { connectionStore, previews } from "@/stores/previews/preview_store";
 import { applyLanguage } from "@/stores/settings/language";
 
@@ -14,13 +14,16 @@ const HOUSEKEEPING_AFTER_MS = 1_500;
 let opening: Promise<void> | null = null;
 let isListening = false;
 
+function isOpen(): boolean {
+  return notebookStore.getState().phase === "open";
+}
+
 function catchUpOnPreviews(): void {
-  if (notebookStore.getState().phase === "open") void previews().catchUp();
+  if (isOpen()) void previews().catchUp();
 }
 
 function tidy(): void {
-  const { phase, opened } = notebookStore.getState();
-  if (phase === "open") void opened?.tidy();
+  if (isOpen()) void openedNotebook().tidy();
 }
 
 function listenToDevice(): void {
@@ -53,13 +56,13 @@ async function open(): Promise<void> {
   isListening = true;
   notebookStore.setState({ phase: "open" });
   setTimeout(() => {
-    catchUpOnPreviews();
+    if (isOpen()) void previews().resume();
     tidy();
   }, HOUSEKEEPING_AFTER_MS);
 }
 
 /** Safe to call again: Android can mount a second React tree, and a blocked start can be retried. */
 export function startUp(): void {
-  if (notebookStore.getState().phase === "open") return;
+  if (isOpen()) return;
   opening ??= open().finally(() => (opening = null));
 }

@@ -78,6 +78,14 @@ test.each([
   expect(note().preview.status).toBe("ok");
 });
 
+test("a launch resumes older links, and leaves alone one that has just failed", async () => {
+  const { loader, id, note, fetcher } = await setUp(3);
+  fetcher.fetch.mockRejectedValue(new Error("Timed out"));
+  await loader.load(id);
+  await loader.resume();
+  expect([fetcher.fetch.mock.calls.length, note().preview.tries]).toEqual([3, 1]);
+});
+
 test("catching up fetches three at a time", async () => {
   const { loader, fetcher } = await setUp(10);
   let [running, most] = [0, 0];

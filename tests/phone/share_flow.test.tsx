@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fetch } from "expo/fetch";
 import { BackHandler } from "react-native";
 
 import { App } from "@/app/app";
+import { OpenNotebook } from "@/core/persistence/open_notebook";
 
 import {
   SLOW,
@@ -29,6 +30,7 @@ function type(text) {
 // One app in one runtime, as on a phone, so the steps run in order.
 test("shares reach the notebook from a cold start, twice over, and in the middle of editing", async () => {
   const exitApp = jest.spyOn(BackHandler, "exitApp").mockImplementation(() => undefined);
+  const tidy = jest.spyOn(OpenNotebook.prototype, "tidy");
   shareBeforeLaunch(`Lag drill ${VIDEO}`);
   await launch(<App />);
 
@@ -38,9 +40,12 @@ test("shares reach the notebook from a cold start, twice over, and in the middle
     SLOW,
   );
   expect((await onDisk()).shares.list()).toMatchObject([{ url: VIDEO, text: "Lag drill" }]);
-  expect(fetch.mock.calls).toMatchObject([
-    [VIDEO, { credentials: "omit", headers: { "User-Agent": expect.stringContaining("Bot") } }],
-  ]);
+  // The launch's own catching up must leave alone a link that has just failed.
+  await waitFor(() => expect(tidy).toHaveBeenCalled(), SLOW);
+  await act(() => tidy.mock.results[0].value);
+  expect(fetch.mock.calls.map(([url]) => url)).toEqual([VIDEO]);
+  const { credentials, headers } = fetch.mock.calls[0][1];
+  expect([credentials, headers["User-Agent"]]).toEqual(["omit", expect.stringContaining("Bot")]);
   await press(screen.getByText("Putting"));
   await press(find("capture-save"));
   await screen.findByText("Saved to Putting", {}, SLOW);

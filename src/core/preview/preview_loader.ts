@@ -24,6 +24,7 @@ function jobKey(id: string, url: string | null | undefined): string {
 /** Fills in the previews of notes and of shares that are waiting to become notes. */
 export class PreviewLoader {
   private readonly running = new Map<string, Promise<void>>();
+  private readonly tried = new Set<string>();
   private backlog: string[] = [];
   private workers = 0;
 
@@ -37,6 +38,7 @@ export class PreviewLoader {
     const owner = this.ownerOf(id);
     if (!owner?.url || !needsFetchOnOpen(owner.preview)) return Promise.resolve();
     const key = jobKey(id, owner.url);
+    this.tried.add(id);
     const job =
       this.running.get(key) ??
       this.fetchInto(id, owner.url).finally(() => this.running.delete(key));
@@ -45,12 +47,21 @@ export class PreviewLoader {
   }
 
   /** Finishes previews that were saved offline or cut short, a few at a time. */
-  async catchUp(): Promise<void> {
+  catchUp(): Promise<void> {
+    return this.finish(() => true);
+  }
+
+  /** Catches up on what earlier launches left. A link that has just failed is not asked again. */
+  resume(): Promise<void> {
+    return this.finish((id) => !this.tried.has(id));
+  }
+
+  private async finish(isDue: (id: string) => boolean): Promise<void> {
     const { notes, shares } = this.store.notebook;
-    this.backlog = [...shares.list(), ...notes.list()]
-      .filter((owner) => isUnfinished(owner.preview))
-      .map((owner) => owner.id)
-      .reverse();
+    const due = [...shares.list(), ...notes.list()]
+      .filter(({ id, preview }) => isUnfinished(preview) && isDue(id))
+      .map(({ id }) => id);
+    this.backlog = Array.from(new Set([...due.reverse(), ...this.backlog]));
     const idle = PARALLEL_FETCHES - this.workers;
     await Promise.all(Array.from({ length: idle }, () => this.workThroughBacklog()));
   }
