@@ -5,7 +5,12 @@ import { scratch } from "@/api/scratch/scratch";
 import { shares } from "@/api/shares/shares";
 import { acceptShare, forgetSourceApp } from "@/stores/capture/capture_actions";
 import { flushDrafts } from "@/stores/drafts/draft_writer";
-import { notebookStore, openNotebook, openedNotebook } from "@/stores/notebook/notebook_store";
+import {
+  notebookStore,
+  openNotebook,
+  openedNotebook,
+  readOlderNotes,
+} from "@/stores/notebook/notebook_store";
 import { connectionStore, previews } from "@/stores/previews/preview_store";
 import { applyLanguage } from "@/stores/settings/language";
 
@@ -55,6 +60,7 @@ async function open(): Promise<void> {
   if (!isListening) listenToDevice();
   isListening = true;
   notebookStore.setState({ phase: "open" });
+  void readOlderNotes(flushDrafts);
   setTimeout(() => {
     if (isOpen()) void previews().resume();
     tidy();

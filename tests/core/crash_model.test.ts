@@ -15,7 +15,7 @@ import { addNoteWithPhoto, exported, importInto, openWith, storePhoto } from "..
 import { aLabel, newId } from "../support/records";
 
 const SEQUENCES = Number(process.env.SEQUENCES ?? 60);
-const COMPACT_AT_CHANGES = 2;
+const SIZES = { compactAtChanges: 2, notesPerFile: 1 };
 
 let backup;
 
@@ -79,7 +79,7 @@ const ACTIONS = {
   },
 };
 
-const open = (files) => OpenNotebook.open(files, new JsonRepository(files, COMPACT_AT_CHANGES));
+const open = (files) => OpenNotebook.open(files, "whole", new JsonRepository(files, SIZES));
 const stateOf = (store) => JSON.stringify(tablesOf(store.notebook));
 
 /** Returns the states that a restart may find: the last one reported as saved, or a later one. */

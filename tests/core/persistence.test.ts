@@ -13,6 +13,7 @@ import { fileStoreContract } from "../support/file_store_contract";
 import { SEEDED, addNoteWithPhoto, openWith, restart, storePhoto } from "../support/notebooks";
 import { aNote, categoryId, putNotes } from "../support/records";
 
+const order = (a, b) => a.rank - b.rank || a.id.localeCompare(b.id);
 const bodies = (store) =>
   store.notebook.notes
     .list()
@@ -38,7 +39,6 @@ test("a collection lists what a full sort would, whatever was written between re
     rank: fc.option(fc.nat(5)),
     reads: fc.boolean(),
   });
-  const order = (a, b) => a.rank - b.rank || a.id.localeCompare(b.id);
   fc.assert(
     fc.property(fc.array(write, { maxLength: 40 }), (writes) => {
       const collection = new Collection([], order);
@@ -51,6 +51,29 @@ test("a collection lists what a full sort would, whatever was written between re
             [...model.values()].filter((item) => item.rank !== null).sort(order),
           );
       }
+    }),
+    SEEDED,
+  );
+});
+
+test("a collection that gets its rest late ends up as if it had been whole", () => {
+  const item = fc.record({ id: fc.constantFrom(..."abcdefgh"), rank: fc.nat(5) });
+  const table = fc.uniqueArray(item, { selector: ({ id }) => id });
+  const writes = fc.array(fc.tuple(item, fc.boolean(), fc.boolean()));
+  fc.assert(
+    fc.property(table, fc.nat(8), writes, (stored, split, meanwhile) => {
+      stored.sort(order);
+      const [whole, late] = [stored, stored.slice(0, split)].map(
+        (items) => new Collection(items, order),
+      );
+      late.expectMore();
+      for (const [written, isDrop, reads] of meanwhile) {
+        [whole, late].forEach((each) => each.set(written.id, isDrop ? null : written));
+        if (reads) late.listSoFar();
+      }
+      expect(() => late.list()).toThrow("Only part");
+      late.addRest(stored.slice(split));
+      expect(late.list()).toEqual(whole.list());
     }),
     SEEDED,
   );

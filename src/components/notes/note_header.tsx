@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/buttons";
 import { Header } from "@/components/ui/screen";
 import type { Note } from "@/core/notebook/records";
 import { deleteNote, togglePin } from "@/core/notes/note_edits";
-import { useAppNavigation } from "@/hooks/navigation/use_app_navigation";
+import { useAppNavigation, useIsEditedBelow } from "@/hooks/navigation/use_app_navigation";
 import { commit } from "@/stores/notebook/notebook_store";
 import { confirmDelete } from "@/stores/ui/question_store";
 import { showToast } from "@/stores/ui/toast_store";
@@ -14,6 +14,8 @@ import { showToast } from "@/stores/ui/toast_store";
 export function NoteHeader({ note }: { note: Note }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  // Two editors of one note would write over each other's draft.
+  const isBeingEdited = useIsEditedBelow(note.id);
   const remove = async (): Promise<void> => {
     if (await confirmDelete(t("note.deleteTitle"), t("note.deleteMessage")))
       void commit(deleteNote(note));
@@ -38,12 +40,14 @@ export function NoteHeader({ note }: { note: Note }): ReactElement {
         testID="note-pin"
         onPress={() => void commit(togglePin(note))}
       />
-      <IconButton
-        icon="edit"
-        label={t("note.edit")}
-        testID="note-edit"
-        onPress={() => navigation.navigate("NoteEditor", { id: note.id })}
-      />
+      {!isBeingEdited && (
+        <IconButton
+          icon="edit"
+          label={t("note.edit")}
+          testID="note-edit"
+          onPress={() => navigation.navigate("NoteEditor", { id: note.id })}
+        />
+      )}
     </Header>
   );
 }

@@ -43,7 +43,7 @@ function PeriodTitle({ period }: { period: Period }): ReactElement {
 export function NoteList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { entries, words, filter, hasUncategorized, elsewhere, search, choose, showMore } =
+  const { entries, isWhole, words, filter, hasUncategorized, elsewhere, search, choose, showMore } =
     useNoteList();
   const language = t("languageCode");
   const isCramped = useIsCramped();
@@ -126,10 +126,12 @@ export function NoteList(): ReactElement {
           </Row>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={isSearching ? "search" : "notebook"}
-            message={isSearching ? t("notes.noMatches") : emptyMessage}
-          />
+          isWhole ? (
+            <EmptyState
+              icon={isSearching ? "search" : "notebook"}
+              message={isSearching ? t("notes.noMatches") : emptyMessage}
+            />
+          ) : null
         }
       />
       <FloatingAddButton label={t("notes.add")} testID="note-add" onPress={add} />

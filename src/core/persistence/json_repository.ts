@@ -1,37 +1,32 @@
 import { type Edit, editKey } from "@/core/notebook/edits";
-import {
-  type Notebook,
-  applyEdit,
-  newNotebook,
-  notebookOf,
-  tablesOf,
-} from "@/core/notebook/notebook";
+import { type Notebook, newNotebook, tablesOf } from "@/core/notebook/notebook";
 
 import { type FileStore, removeLeftovers } from "./file_store";
-import { type LoadedNotebook, type NotebookRepository, StoreError } from "./repository";
+import { type RecentChange, replay } from "./replay";
+import type { Extent, LoadedNotebook, NotebookRepository } from "./repository";
 import {
+  FOLDER,
   type StoredFile,
-  decodeChange,
-  decodeSnapshot,
-  encodeFile,
-  fileName,
+  encodeChange,
+  encodeSnapshot,
+  pathOf,
   readFileName,
 } from "./stored_files";
 
-const FOLDER = "notebook";
 const TEMPORARY_NAME = "writing.tmp";
 const DAMAGED_SUFFIX = ".damaged";
 const SNAPSHOTS_KEPT = 2;
 const COMPACT_AT_CHANGES = 50;
 const COMPACT_AT_EDITS = 500;
 
-interface RecentChange {
-  file: StoredFile;
-  keys: string[];
+/** Small values let a test reach compaction and parts with a few notes. */
+interface Sizes {
+  compactAtChanges?: number;
+  notesPerFile?: number;
 }
 
-function pathOf(file: StoredFile): string {
-  return `${FOLDER}/${fileName(file)}`;
+function sequenceOf(name: string): number {
+  return parseInt(name, 10) || 0;
 }
 
 /**
@@ -41,93 +36,85 @@ function pathOf(file: StoredFile): string {
  */
 export class JsonRepository implements NotebookRepository {
   private stored: StoredFile[] = [];
-  private snapshots: StoredFile[] = [];
   private sinceSnapshot: RecentChange[] = [];
   private sequence = 0;
+  private snapshotSequences: number[] = [];
 
   constructor(
     private readonly files: FileStore,
-    private readonly compactAtChanges = COMPACT_AT_CHANGES,
+    private readonly sizes: Sizes = {},
   ) {}
 
-  async load(): Promise<LoadedNotebook> {
+  async load(extent: Extent): Promise<LoadedNotebook> {
     const names = (await this.files.list(FOLDER)).filter((name) => name !== TEMPORARY_NAME);
-    if (names.length === 0) return { notebook: newNotebook(), damagedFiles: 0 };
+    if (names.length === 0) {
+      return { notebook: newNotebook(), damagedFiles: 0, readOlderNotes: async () => [] };
+    }
 
     const found = names.flatMap((name) => readFileName(name) ?? []);
     found.sort((a, b) => a.sequence - b.sequence);
-    const damaged: StoredFile[] = [];
-    const notebook = await this.replay(found, damaged);
-
-    this.sequence = names.reduce((highest, name) => Math.max(highest, parseInt(name, 10) || 0), 0);
-    this.stored = found.filter((file) => !damaged.includes(file));
-    this.snapshots = this.stored.filter((file) => file.kind === "snapshot");
+    const { damaged, sinceSnapshot, ...loaded } = await replay(this.files, found, extent);
     for (const path of damaged.map(pathOf)) {
       await this.files.rename(path, path + DAMAGED_SUFFIX).catch(() => undefined);
     }
-    const damagedEarlier = names.filter((name) => name.endsWith(DAMAGED_SUFFIX));
-    return { notebook, damagedFiles: damaged.length + damagedEarlier.length };
+
+    // By number, so that a damaged snapshot's parts are kept with it.
+    const keptAside = new Set([
+      ...damaged.map(({ sequence }) => sequence),
+      ...names.filter((name) => name.endsWith(DAMAGED_SUFFIX)).map(sequenceOf),
+    ]);
+    this.stored = found.filter(({ sequence }) => !keptAside.has(sequence));
+    this.snapshotSequences = this.stored.flatMap(({ kind, sequence }) =>
+      kind === "snapshot" ? sequence : [],
+    );
+    this.sinceSnapshot = sinceSnapshot;
+    this.sequence = names.reduce((highest, name) => Math.max(highest, sequenceOf(name)), 0);
+    return { ...loaded, damagedFiles: keptAside.size };
   }
 
-  async save(edits: readonly Edit[], notebook: Notebook): Promise<void> {
-    while (this.snapshots.length < SNAPSHOTS_KEPT) await this.writeSnapshot(notebook);
-    const file = await this.writeFile("change", encodeFile({ edits }));
+  async save(edits: readonly Edit[]): Promise<void> {
+    if (this.snapshotSequences.length === 0) {
+      for (let copy = 0; copy < SNAPSHOTS_KEPT; copy++) await this.writeSnapshot(newNotebook());
+    }
+    const file = { sequence: ++this.sequence, kind: "change" } as const;
+    await this.writeFile(file, encodeChange(edits));
     this.sinceSnapshot.push({ file, keys: edits.map(editKey) });
     await this.dropOutdatedChange();
   }
 
   async compact(notebook: Notebook): Promise<void> {
+    const { compactAtChanges = COMPACT_AT_CHANGES } = this.sizes;
     const edits = this.sinceSnapshot.reduce((sum, change) => sum + change.keys.length, 0);
-    if (this.sinceSnapshot.length >= this.compactAtChanges || edits >= COMPACT_AT_EDITS) {
+    const hasNoSpare = this.snapshotSequences.length === 1;
+    if (hasNoSpare || this.sinceSnapshot.length >= compactAtChanges || edits >= COMPACT_AT_EDITS) {
       await this.writeSnapshot(notebook);
     }
   }
 
-  private async replay(found: StoredFile[], damaged: StoredFile[]): Promise<Notebook> {
-    const read = async <Content>(
-      file: StoredFile,
-      decode: (text: string) => Content,
-    ): Promise<Content | null> => {
-      try {
-        return decode(await this.files.readText(pathOf(file)));
-      } catch (error) {
-        if (error instanceof StoreError) throw error;
-        damaged.push(file);
-        return null;
-      }
-    };
-
-    for (const snapshot of found.filter((file) => file.kind === "snapshot").reverse()) {
-      const tables = await read(snapshot, decodeSnapshot);
-      if (!tables) continue;
-      const notebook = notebookOf(tables);
-      const later = found.slice(found.indexOf(snapshot)).filter((file) => file.kind === "change");
-      const changes = await Promise.all(later.map((file) => read(file, decodeChange)));
-      this.sinceSnapshot = later.flatMap((file, index) => {
-        const edits = changes[index];
-        edits?.forEach((edit) => applyEdit(notebook, edit));
-        return edits ? { file, keys: edits.map(editKey) } : [];
-      });
-      return notebook;
-    }
-    throw new StoreError("unreadable");
-  }
-
-  private async writeFile(kind: StoredFile["kind"], text: string): Promise<StoredFile> {
-    const file = { sequence: ++this.sequence, kind };
+  private async writeFile(file: StoredFile, text: string): Promise<void> {
     const temporaryPath = `${FOLDER}/${TEMPORARY_NAME}`;
     await this.files.write(temporaryPath, text);
     await this.files.rename(temporaryPath, pathOf(file));
     this.stored.push(file);
-    return file;
   }
 
   private async writeSnapshot(notebook: Notebook): Promise<void> {
-    const file = await this.writeFile("snapshot", encodeFile({ tables: tablesOf(notebook) }));
-    this.snapshots = [...this.snapshots, file].slice(-SNAPSHOTS_KEPT);
-    this.sinceSnapshot = [];
-    const oldest = this.stored.indexOf(this.snapshots[0] ?? file);
-    await removeLeftovers(this.files, this.stored.splice(0, oldest).map(pathOf));
+    const sequence = ++this.sequence;
+    try {
+      for (const [kind, text] of encodeSnapshot(tablesOf(notebook), this.sizes.notesPerFile)) {
+        await this.writeFile({ sequence, kind }, text);
+      }
+      this.snapshotSequences = [...this.snapshotSequences, sequence].slice(-SNAPSHOTS_KEPT);
+      this.sinceSnapshot = [];
+    } finally {
+      // After a failure too, or half a snapshot would take the room that the next change needs.
+      await this.removeFiles((file) => !this.isNeeded(file));
+    }
+  }
+
+  private isNeeded({ kind, sequence }: StoredFile): boolean {
+    const [oldest = 0] = this.snapshotSequences;
+    return kind === "change" ? sequence > oldest : this.snapshotSequences.includes(sequence);
   }
 
   /** A draft is rewritten every second. Only its last two versions are worth a file. */
@@ -137,7 +124,14 @@ export class JsonRepository implements NotebookRepository {
     const rewritten = new Set(newer.keys);
     if (!older.keys.every((key) => rewritten.has(key))) return;
     this.sinceSnapshot.splice(-3, 1);
-    this.stored.splice(this.stored.lastIndexOf(older.file), 1);
-    await removeLeftovers(this.files, [pathOf(older.file)]);
+    await this.removeFiles((file) => file === older.file);
+  }
+
+  private async removeFiles(isDone: (file: StoredFile) => boolean): Promise<void> {
+    // Snapshots first, so that a kill leaves none without its parts or changes.
+    const done = this.stored.filter(isDone);
+    done.sort((a, b) => Number(b.kind === "snapshot") - Number(a.kind === "snapshot"));
+    this.stored = this.stored.filter((file) => !isDone(file));
+    await removeLeftovers(this.files, done.map(pathOf));
   }
 }

@@ -4,10 +4,12 @@ import { PICTURE_FOLDERS, picturesInUse, picturesOf } from "@/core/notebook/pict
 
 import { type FileStore, removeLeftovers } from "./file_store";
 import { JsonRepository } from "./json_repository";
-import type { NotebookRepository } from "./repository";
+import type { Extent, LoadedNotebook, NotebookRepository } from "./repository";
 
 /** The notebook in memory, and the one queue through which it reaches the disk. */
 export class OpenNotebook {
+  readonly notebook: Notebook;
+  damagedFiles: number;
   /** True from a failed write until one succeeds. */
   saveFailed = false;
   onChange: () => void = () => undefined;
@@ -15,25 +17,48 @@ export class OpenNotebook {
   private isClosed = false;
   private unsaved = new Map<string, Edit>();
   private waitingForSave: (() => void)[] = [];
+  private waitingForWhole: (() => void)[] = [];
+  private picturesAtLaunch: Promise<string[]>;
   private readonly releasedPictures = new Set<string>();
   private queue: Promise<unknown> = Promise.resolve();
 
   private constructor(
-    readonly notebook: Notebook,
-    readonly damagedFiles: number,
     readonly files: FileStore,
     private readonly repository: NotebookRepository,
-    private picturesAtLaunch: Promise<string[]>,
-  ) {}
+    private readonly loaded: LoadedNotebook,
+  ) {
+    this.notebook = loaded.notebook;
+    this.damagedFiles = loaded.damagedFiles;
+    this.picturesAtLaunch = listPictures(files).catch(() => []);
+  }
 
+  /** After opening with "newest", call `readRest`. */
   static async open(
     files: FileStore,
+    extent: Extent = "whole",
     repository: NotebookRepository = new JsonRepository(files),
   ): Promise<OpenNotebook> {
-    const { notebook, damagedFiles } = await repository.load();
-    // A damaged file may be the only record of a photo, so nothing counts as left over then.
-    const pictures = damagedFiles > 0 ? Promise.resolve([]) : listPictures(files).catch(() => []);
-    return new OpenNotebook(notebook, damagedFiles, files, repository, pictures);
+    return new OpenNotebook(files, repository, await repository.load(extent));
+  }
+
+  /** Adds the older notes. Saving goes on meanwhile. Rejects as `open` does. */
+  async readRest(): Promise<void> {
+    if (this.notebook.notes.isWhole) return;
+    const rest = await this.loaded.readOlderNotes().catch(async () => {
+      // A full load falls back to the last good copy.
+      const { notebook, damagedFiles } = await this.enqueue(() => this.repository.load("whole"));
+      this.damagedFiles = damagedFiles;
+      return notebook.notes.list();
+    });
+    this.notebook.notes.addRest(rest);
+    this.onChange();
+    this.waitingForWhole.splice(0).forEach((done) => done());
+  }
+
+  /** For work that needs every note. */
+  async whenWhole(): Promise<void> {
+    if (this.notebook.notes.isWhole) return;
+    await new Promise<void>((done) => this.waitingForWhole.push(done));
   }
 
   /** Applies the edits now. Resolves to whether they reached the disk; if not, they are kept. */
@@ -47,11 +72,14 @@ export class OpenNotebook {
   }
 
   /** Writes first and applies afterwards, so a failure rejects and changes nothing. */
-  commitOnceSaved<Plan extends { edits: readonly Edit[] }>(makePlan: () => Plan): Promise<Plan> {
+  async commitOnceSaved<Plan extends { edits: readonly Edit[] }>(
+    makePlan: () => Plan,
+  ): Promise<Plan> {
+    await this.whenWhole();
     return this.enqueue(async () => {
       if (!(await this.writeUnsaved())) throw new Error("Earlier changes are not saved");
       const plan = makePlan();
-      await this.repository.save(plan.edits, this.notebook);
+      await this.repository.save(plan.edits);
       for (const edit of plan.edits) {
         this.apply(edit);
         this.unsaved.delete(editKey(edit));
@@ -76,9 +104,11 @@ export class OpenNotebook {
   }
 
   /** Housekeeping for a quiet moment: sweeps left-over pictures and compacts the files. */
-  tidy(): Promise<void> {
+  async tidy(): Promise<void> {
+    await this.whenWhole();
     return this.enqueue(async () => {
-      this.releasePictures(await this.picturesAtLaunch);
+      // A damaged file may be the only record of a photo, so nothing counts as left over then.
+      if (this.damagedFiles === 0) this.releasePictures(await this.picturesAtLaunch);
       this.picturesAtLaunch = Promise.resolve([]);
       if (!(await this.writeUnsaved())) return;
       // The change files still hold everything, so a failure here costs only launch time.
@@ -110,7 +140,7 @@ export class OpenNotebook {
     const batch = this.unsaved;
     this.unsaved = new Map();
     try {
-      if (batch.size > 0) await this.repository.save(Array.from(batch.values()), this.notebook);
+      if (batch.size > 0) await this.repository.save(Array.from(batch.values()));
     } catch {
       this.unsaved = new Map([...batch, ...this.unsaved]);
       this.setSaveFailed(true);
@@ -119,7 +149,8 @@ export class OpenNotebook {
     this.setSaveFailed(false);
     this.waitingForSave.splice(0).forEach((done) => done());
     // Only while memory and disk agree does "unused in memory" mean "unused on disk".
-    if (this.unsaved.size === 0 && this.releasedPictures.size > 0) await this.removeReleased();
+    const isAsOnDisk = this.unsaved.size === 0 && this.notebook.notes.isWhole;
+    if (isAsOnDisk && this.releasedPictures.size > 0) await this.removeReleased();
     return true;
   }
 

@@ -57,6 +57,7 @@ export class PreviewLoader {
   }
 
   private async finish(isDue: (id: string) => boolean): Promise<void> {
+    await this.store.whenWhole();
     const { notes, shares } = this.store.notebook;
     const due = [...shares.list(), ...notes.list()]
       .filter(({ id, preview }) => isUnfinished(preview) && isDue(id))

@@ -8,9 +8,10 @@ import { existingCategoryId, settingsOf } from "@/core/notebook/notebook";
 import type { Note, PendingShare } from "@/core/notebook/records";
 import { isBlank } from "@/core/text/length";
 import { useDraftWriter } from "@/hooks/drafts/use_draft_writer";
-import { showsNote, useAppNavigation, useScreenExits } from "@/hooks/navigation/use_app_navigation";
+import { useAppNavigation, useScreenExits } from "@/hooks/navigation/use_app_navigation";
+import { useNotebook } from "@/hooks/notebook/use_notebook";
 import { discardCapture, forgetSourceApp, saveCapture } from "@/stores/capture/capture_actions";
-import { commit, currentNotebook } from "@/stores/notebook/notebook_store";
+import { commit, currentNotebook, whenWhole } from "@/stores/notebook/notebook_store";
 import { ask, confirmDiscard } from "@/stores/ui/question_store";
 
 interface CaptureState {
@@ -23,13 +24,20 @@ interface CaptureState {
   openSavedCopy(): void;
 }
 
+function useSavedCopy(share: PendingShare): Note | undefined {
+  const notes = useNotebook((notebook) => notebook.notes.listSoFar());
+  // The share as it arrived, or every word typed beside it would scan the notebook again.
+  const [arrived] = useState(share);
+  return findSavedCopy(notes, arrived);
+}
+
 export function useCapture(share: PendingShare): CaptureState {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const exits = useScreenExits();
   const writer = useDraftWriter();
   const [ownWords, setOwnWords] = useState(share.ownWords);
-  const [savedCopy] = useState(() => findSavedCopy(currentNotebook().notes.list(), share));
+  const savedCopy = useSavedCopy(share);
   const [categoryId, setCategoryId] = useState(() => {
     const notebook = currentNotebook();
     return existingCategoryId(
@@ -45,21 +53,21 @@ export function useCapture(share: PendingShare): CaptureState {
       return waiting ? [put("shares", { ...waiting, ...choices })] : [];
     });
 
-  const openSavedCopy = (): void => {
-    if (!savedCopy) return;
-    const { id } = savedCopy;
+  const openNote = (id: string): void => {
     forgetSourceApp();
     // The user's own words keep the share waiting underneath.
     const isDone = isBlank(ownWords);
-    const editor = navigation
-      .getState()
-      .routes.find((route) => route.name === "NoteEditor" && showsNote(route, id));
     if (isDone && currentNotebook().shares.list().length === 1) exits.closeToNote(id);
-    else if (!editor) navigation.push("NoteDetail", { id });
+    else navigation.push("NoteDetail", { id });
     if (isDone) void commit([drop("shares", share.id)]);
   };
   const save = async (): Promise<void> => {
-    const answer = savedCopy
+    await whenWhole();
+    const { notes, shares } = currentNotebook();
+    // A second tap, or Cancel, may have ended the share during the wait.
+    if (!shares.get(share.id)) return;
+    const copy = findSavedCopy(notes.list(), share);
+    const answer = copy
       ? await ask({
           title: t("capture.duplicate"),
           choices: [
@@ -68,7 +76,7 @@ export function useCapture(share: PendingShare): CaptureState {
           ],
         })
       : "save";
-    if (answer === "open") openSavedCopy();
+    if (copy && answer === "open") openNote(copy.id);
     if (answer === "save") await saveCapture(share.id, categoryId);
   };
   // Cancel and Android's back button end this share. The screen closes once none is left.
@@ -89,6 +97,6 @@ export function useCapture(share: PendingShare): CaptureState {
       keep({ ownWords: text, categoryId });
     },
     save,
-    openSavedCopy,
+    openSavedCopy: () => savedCopy && openNote(savedCopy.id),
   };
 }

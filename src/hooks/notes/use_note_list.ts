@@ -12,6 +12,8 @@ const LATER_PAGES = 120;
 
 interface NoteListState {
   entries: readonly ListEntry[];
+  /** False for a moment after launch, while older notes are being read. */
+  isWhole: boolean;
   words: readonly string[];
   filter: CategoryFilter;
   hasUncategorized: boolean;
@@ -28,7 +30,8 @@ export function useNoteList(): NoteListState {
   const [chosen, setChosen] = useState<CategoryFilter>(ALL_CATEGORIES);
   const [shown, setShown] = useState(FIRST_PAGE);
   const today = useToday();
-  const notes = useNotebook((notebook) => notebook.notes.list());
+  const notes = useNotebook((notebook) => notebook.notes.listSoFar());
+  const isWhole = useNotebook((notebook) => notebook.notes.isWhole);
   const isCategory = useNotebook(
     (notebook) => typeof chosen === "string" && Boolean(notebook.categories.get(chosen)),
   );
@@ -40,10 +43,11 @@ export function useNoteList(): NoteListState {
   const isSearching = words.length > 0;
   return {
     entries: isSearching ? page : withPeriods(page, today),
+    isWhole,
     words,
     filter,
     hasUncategorized,
-    elsewhere: found.elsewhere,
+    elsewhere: isWhole ? found.elsewhere : 0,
     search(query) {
       setWords(queryWords(query));
       setShown(FIRST_PAGE);

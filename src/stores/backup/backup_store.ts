@@ -10,7 +10,12 @@ import { writeBackup } from "@/core/backup/write_backup";
 import { changeSettings } from "@/core/notebook/notebook";
 import { now, pause } from "@/core/time";
 import { i18n } from "@/i18n/i18n";
-import { commit, currentNotebook, openedNotebook } from "@/stores/notebook/notebook_store";
+import {
+  commit,
+  currentNotebook,
+  openedNotebook,
+  whenWhole,
+} from "@/stores/notebook/notebook_store";
 import { previews } from "@/stores/previews/preview_store";
 import { applyLanguage } from "@/stores/settings/language";
 import { ask } from "@/stores/ui/question_store";
@@ -57,6 +62,7 @@ async function runStep<Result>(
 }
 
 async function reportingFailure(job: "export" | "import", run: () => Promise<void>): Promise<void> {
+  await whenWhole();
   if (backupStore.getState().step) return;
   try {
     await run();

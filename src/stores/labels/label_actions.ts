@@ -2,10 +2,11 @@ import { type LabelTable, labelName } from "@/core/labels/built_ins";
 import { planLabelRemoval } from "@/core/labels/label_edits";
 import type { Label } from "@/core/notebook/records";
 import { currentLanguage, i18n } from "@/i18n/i18n";
-import { commit, currentNotebook } from "@/stores/notebook/notebook_store";
+import { commit, currentNotebook, whenWhole } from "@/stores/notebook/notebook_store";
 import { ask, confirmDelete } from "@/stores/ui/question_store";
 
 export async function askToDeleteLabel(table: LabelTable, label: Label): Promise<void> {
+  await whenWhole();
   const { t } = i18n;
   const name = labelName(label, currentLanguage());
   const { uses: count, edits } = planLabelRemoval(currentNotebook(), table, label);

@@ -38,6 +38,29 @@ export function commit(edits: readonly Edit[]): Promise<boolean> {
   return openedNotebook().commit(edits);
 }
 
+export function whenWhole(): Promise<void> {
+  return openedNotebook().whenWhole();
+}
+
+function block(error: unknown): void {
+  notebookStore.setState({ phase: error instanceof StoreError ? error.reason : "unreadable" });
+}
+
+/** Reads the notes that the first screen did not wait for. */
+export async function readOlderNotes(collectUnsaved: () => void): Promise<void> {
+  const opened = openedNotebook();
+  try {
+    await opened.readRest();
+  } catch (error) {
+    const state = notebookStore.getState();
+    if (state.opened !== opened || state.phase !== "open") return;
+    collectUnsaved();
+    await opened.flush();
+    opened.close();
+    block(error);
+  }
+}
+
 /** Resolves to whether the notebook opened. `collectUnsaved` runs before another tab takes over. */
 export async function openNotebook(collectUnsaved: () => void): Promise<boolean> {
   const handOver = async (): Promise<boolean> => {
@@ -56,12 +79,14 @@ export async function openNotebook(collectUnsaved: () => void): Promise<boolean>
   try {
     await files.becomeWriter(handOver).finally(() => clearTimeout(waiting));
     notebookStore.setState({ phase: "opening" });
-    const opened = await OpenNotebook.open(files);
+    const opened = await OpenNotebook.open(files, "newest");
+    // A draft's editor opens at once, and its note may be an old one.
+    if (opened.notebook.noteDrafts.list().length > 0) await opened.readRest();
     opened.onChange = () => notebookStore.setState({ saveFailed: opened.saveFailed });
     notebookStore.setState({ opened, saveFailed: false });
     return true;
   } catch (error) {
-    notebookStore.setState({ phase: error instanceof StoreError ? error.reason : "unreadable" });
+    block(error);
     return false;
   }
 }
