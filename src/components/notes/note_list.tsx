@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { newId } from "@/api/ids";
 import { Button, FloatingAddButton } from "@/components/ui/buttons";
-import { type ChipOption, Chips } from "@/components/ui/chips";
 import { EmptyState } from "@/components/ui/empty_state";
 import { GroupTitle } from "@/components/ui/group";
 import { List } from "@/components/ui/list";
@@ -13,14 +12,15 @@ import { Row } from "@/components/ui/stacks";
 import { Text } from "@/components/ui/text";
 import type { Note } from "@/core/notebook/records";
 import type { ListEntry, Period } from "@/core/notes/note_periods";
-import { ALL_CATEGORIES, type CategoryFilter } from "@/core/search/note_finder";
+import { ALL_CATEGORIES } from "@/core/search/note_finder";
 import { noonOf } from "@/core/time";
-import { useLabelOptions } from "@/hooks/labels/use_labels";
+import { useCategoryName } from "@/hooks/labels/use_labels";
 import { useAppNavigation } from "@/hooks/navigation/use_app_navigation";
 import { useNoteList } from "@/hooks/notes/use_note_list";
 import { useIsCramped } from "@/hooks/use_is_cramped";
 import { formatDate } from "@/i18n/formats";
 
+import { FilterChips } from "./filter_chips";
 import { NoteRow } from "./note_row";
 import { SearchField } from "./search_field";
 
@@ -53,33 +53,23 @@ export function NoteList(): ReactElement {
     [words, filter],
   );
 
-  const chips: ChipOption<CategoryFilter>[] = [
-    { value: ALL_CATEGORIES, label: t("notes.all") },
-    ...useLabelOptions("categories"),
-    ...(hasUncategorized ? [{ value: null, label: t("common.uncategorized") }] : []),
-  ];
+  const categoryId = filter === ALL_CATEGORIES ? null : filter;
   const isSearching = words.length > 0;
-  const category = chips.find((chip) => chip.value === filter)?.label ?? "";
+  const category = useCategoryName(categoryId);
   const emptyMessage =
     filter === ALL_CATEGORIES ? t("notes.empty") : t("notes.emptyCategory", { category });
   const open = (id: string): void => navigation.navigate("NoteDetail", { id, words });
   const add = (): void =>
     navigation.navigate("NoteEditor", {
       id: newId(),
-      categoryId: filter === ALL_CATEGORIES ? null : filter,
+      categoryId,
     });
 
   return (
     <Screen inTabs>
       <LargeTitle>{t("tabs.Notes")}</LargeTitle>
       <SearchField onSearch={search} />
-      <Chips
-        label={t("notes.categories")}
-        chipTestID="category-chip"
-        options={chips}
-        selected={filter}
-        onSelect={choose}
-      />
+      <FilterChips filter={filter} hasUncategorized={hasUncategorized} onChoose={choose} />
       <List
         ref={list}
         data={entries}

@@ -21,12 +21,11 @@ interface Replayed extends Snapshot {
 async function readSnapshot(files: FileStore, file: StoredFile, extent: Extent): Promise<Snapshot> {
   const { parts, tables } = decodeSnapshot(await files.readText(pathOf(file)));
   const readOlderNotes = async (): Promise<Note[]> => {
-    const notes: Note[] = [];
-    // One at a time, so that the screen can draw in between.
-    for (let part = 1; part <= parts; part++) {
-      notes.push(...decodePart(await files.readText(pathOf({ ...file, kind: `part-${part}` }))));
-    }
-    return notes;
+    // Each is parsed as it arrives, so the screen can draw in between.
+    const reading = Array.from({ length: parts }, (_, index) =>
+      files.readText(pathOf({ ...file, kind: `part-${index + 1}` })).then(decodePart),
+    );
+    return (await Promise.all(reading)).flat();
   };
   const notebook = notebookOf(tables);
   if (parts > 0) notebook.notes.expectMore();

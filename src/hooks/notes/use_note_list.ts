@@ -29,6 +29,14 @@ export function useNoteList(): NoteListState {
   const [words, setWords] = useState<readonly string[]>([]);
   const [chosen, setChosen] = useState<CategoryFilter>(ALL_CATEGORIES);
   const [shown, setShown] = useState(FIRST_PAGE);
+  const search = (query: string): void => {
+    setWords(queryWords(query));
+    setShown(FIRST_PAGE);
+  };
+  const choose = (next: CategoryFilter): void => {
+    setChosen(next);
+    setShown(FIRST_PAGE);
+  };
   const today = useToday();
   const notes = useNotebook((notebook) => notebook.notes.listSoFar());
   const isWhole = useNotebook((notebook) => notebook.notes.isWhole);
@@ -48,14 +56,8 @@ export function useNoteList(): NoteListState {
     filter,
     hasUncategorized,
     elsewhere: isWhole ? found.elsewhere : 0,
-    search(query) {
-      setWords(queryWords(query));
-      setShown(FIRST_PAGE);
-    },
-    choose(next) {
-      setChosen(next);
-      setShown(FIRST_PAGE);
-    },
+    search,
+    choose,
     showMore: () => setShown(Math.max(shown, page.length + LATER_PAGES)),
   };
 }

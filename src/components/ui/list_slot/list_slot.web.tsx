@@ -3,15 +3,22 @@ import { View } from "react-native";
 
 import type { ListSlotProps } from "./list_slot";
 
-const indexes = new WeakMap<Element, number>();
-const moved = new Set<Element>();
+const placedAt = new WeakMap<Element, number>();
 
-function restoreOrder(list: Element | null): void {
-  const slots = Array.from(list?.children ?? []);
-  slots.sort((a, b) => (indexes.get(b) ?? 0) - (indexes.get(a) ?? 0));
+function indexOf(slot: Element): number {
+  return Number(slot.getAttribute("data-index"));
+}
+
+function hasMoved(slot: Element): boolean {
+  return placedAt.get(slot) !== indexOf(slot);
+}
+
+function restoreOrder(list: Element): void {
+  const slots = Array.from(list.children).sort((a, b) => indexOf(b) - indexOf(a));
   slots.forEach((slot, place) => {
     const next = slots[place - 1] ?? null;
-    if (moved.delete(slot) && slot.nextElementSibling !== next) list?.insertBefore(slot, next);
+    if (hasMoved(slot) && slot.nextElementSibling !== next) list.insertBefore(slot, next);
+    placedAt.set(slot, indexOf(slot));
   });
 }
 
@@ -19,12 +26,10 @@ function restoreOrder(list: Element | null): void {
 export function ListSlot({ index, ref, ...props }: ListSlotProps): ReactElement {
   const view = useRef<View>(null);
   useImperativeHandle(ref, () => view.current as View, []);
+  // Before the list measures its rows, because one that moves afterwards is laid out twice.
   useLayoutEffect(() => {
     const slot = view.current as unknown as Element;
-    indexes.set(slot, index);
-    moved.add(slot);
-    queueMicrotask(() => moved.has(slot) && restoreOrder(slot.parentElement));
-    return () => void moved.delete(slot);
+    if (slot.parentElement && hasMoved(slot)) restoreOrder(slot.parentElement);
   }, [index]);
-  return <View ref={view} {...props} />;
+  return <View ref={view} {...props} {...{ dataSet: { index } }} />;
 }
