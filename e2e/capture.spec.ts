@@ -175,6 +175,30 @@ test("a link that is already saved asks, and can be opened or saved again", asyn
   await expect(app.id("note-row")).toHaveCount(2);
 });
 
+test("the saved note opens over its own editor, and starts no second draft", async ({ app }) => {
+  await app.open(putNotes({ title: "Saved before", url: VIDEO, preview: aPreview() }));
+  await app.id("note-row").click();
+  await app.id("note-edit").click();
+  await app.id("editor-body").fill("Being edited");
+  await app.waitForDisk("Being edited");
+  await app.share({ text: VIDEO });
+  await app.id("capture-note").fill("My words");
+  await app.id("capture-saved-copy").click();
+  await app.id("note-edit").click();
+  await app.id("note-add-line").click();
+  await expect(app.text(/already editing/)).toBeVisible();
+  await expect(app.id("add-line-text")).toHaveCount(0);
+  await app.id("back").click();
+  await expect(app.id("capture-note")).toHaveValue("My words");
+
+  await app.id("capture-note").fill("");
+  await app.id("capture-saved-copy").click();
+  await expect(app.id("editor-body")).toHaveValue("Being edited");
+  await app.id("editor-save").click();
+  await app.id("note-edit").click();
+  await expect(app.id("editor-body")).toHaveValue("Being edited");
+});
+
 test("notes are pinned, deleted after a question, and added under the chosen chip", async ({
   app,
 }) => {

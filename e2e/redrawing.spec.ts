@@ -46,6 +46,18 @@ test("a keystroke redraws nothing outside the editor, draft writes included", as
   expect(new Set(places)).toEqual(new Set(["editor"]));
 });
 
+test("a search redraws no chip", async ({ app, page }) => {
+  await app.id("back").click();
+  await app.id("notes-search").fill("gate");
+  await expect(app.id("search-match").first()).toHaveText("Gate");
+  await page.evaluate(() => (window.renders = []));
+  await app.id("notes-search").fill("balls");
+  await expect(app.id("search-match").first()).toHaveText("balls");
+  const redrawn = await page.evaluate(() => window.renders.map(({ props }) => props?.testID));
+  expect(redrawn).toContain("note-row");
+  expect(redrawn).not.toContain("category-chip");
+});
+
 test("a tick redraws one line", async ({ app, page }) => {
   await expect(app.id("note-progress")).toHaveText("0/680");
   await page.evaluate(() => (window.renders = []));

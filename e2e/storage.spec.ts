@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+
 import { putNotes } from "../tests/support/records";
 import { notebookFiles } from "../tools/notebook_files";
 import { writeBrowserFiles } from "../tools/web/browser_files";
@@ -59,6 +61,21 @@ for (const [content, message] of [
     await expect(page).toHaveURL("/?text=Tip");
   });
 }
+
+test("a screen that crashes loses no typing, and the notebook can still be exported", async ({
+  app,
+  page,
+}) => {
+  await app.open(putNotes({ body: "Kept" }));
+  await app.id("note-add").click();
+  await app.id("editor-body").fill("Half a thought");
+  await app.crashOnTap("editor-category", "h2");
+  const downloading = page.waitForEvent("download");
+  await app.button("Export backup").click();
+  expect(readFileSync(await (await downloading).path(), "utf8")).toContain("Kept");
+  await app.button("Try again").click();
+  await expect(app.id("editor-body")).toHaveValue("Half a thought");
+});
 
 test("a second tab takes over with everything that the first had typed", async ({
   app,

@@ -2,6 +2,9 @@ import AxeBuilder from "@axe-core/playwright";
 
 import { aPreview, putNotes } from "../tests/support/records";
 import { expect, test } from "./support/app";
+import { drawPicture } from "./support/pictures";
+import { sampleNotebook } from "./support/sample_notebook";
+import { holdReads } from "./support/slow_disk";
 
 const snapshot = (number) => `notebook/0000000${number}.snapshot.json`;
 
@@ -42,7 +45,18 @@ for (const [locale, colorScheme] of [
       await stop("save-failed", "save-retry");
       expect(await app.id("toast").count()).toBe(0);
 
-      await app.open([], Object.fromEntries([1, 2, 3].map((number) => [snapshot(number), "{"])));
+      await app.open();
+      await app.crashOnTap("note-add", "textarea");
+      await stop("crashed", "empty-state");
+
+      await holdReads(page, "photos/");
+      const { edits, pictures } = sampleNotebook(locale, await drawPicture(page, 64, 48));
+      await app.open(edits, pictures);
+      await app.id("tab-settings").click();
+      await app.id("backup-export").click();
+      await stop("exporting", "backup-cancel");
+
+      await app.open([], Object.fromEntries([1, 2].map((number) => [snapshot(number), "{"])));
       await stop("unreadable", "empty-state");
     });
   });

@@ -50,6 +50,18 @@ export class App {
     await (await chooser).setFiles(files);
   }
 
+  /** Taps, and makes the drawing that follows fail at its first element with this tag. */
+  async crashOnTap(testID: string, failingTag: string) {
+    await this.id(testID).evaluate((target: HTMLElement, failing) => {
+      const { createElement } = document;
+      document.createElement = (tag) => {
+        if (tag === failing && target.isConnected) throw new Error("Drawing failed");
+        return createElement.call(document, tag);
+      };
+      target.click();
+    }, failingTag);
+  }
+
   async files(folder: string) {
     const all = Object.entries(await readBrowserFiles(this.page));
     return Object.fromEntries(all.filter(([path]) => path.startsWith(`${folder}/`)));

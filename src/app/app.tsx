@@ -1,9 +1,11 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useStore } from "zustand";
 
 import { BlockedScreen } from "@/components/shell/blocked_screen";
+import { CrashScreen } from "@/components/shell/crash_screen";
 import { StoreNotices } from "@/components/shell/store_notices";
 import { AppProviders } from "@/providers/app_providers";
 import { notebookStore } from "@/stores/notebook/notebook_store";
@@ -28,7 +30,9 @@ export function App(): ReactElement {
       {isReady &&
         (phase === "open" ? (
           <StoreNotices>
-            <RootNavigator />
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <RootNavigator />
+            </ErrorBoundary>
           </StoreNotices>
         ) : (
           <BlockedScreen phase={phase} onRetry={startUp} />

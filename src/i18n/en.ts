@@ -41,6 +41,10 @@ export const en = {
       title: "The notebook is open in another tab",
       message: "Only one tab can use it at a time, so that nothing is overwritten.",
     },
+    crashed: {
+      title: "Something went wrong",
+      message: "Your notes are safe, and so is what you were typing.",
+    },
     useHere: "Use it here",
   },
   problems: {
@@ -78,6 +82,7 @@ export const en = {
     pin: "Pin",
     unpin: "Unpin",
     copy: "Copy text",
+    beingEdited: "You are already editing this note. Go back to finish.",
     copied: "Copied",
     keyPoint: "Key point",
     deleteTitle: "Delete this note?",

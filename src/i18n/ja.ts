@@ -54,6 +54,10 @@ export const ja: Translation = {
       title: "ノートは別のタブで開いています",
       message: "上書きを防ぐため、同時に使えるタブは1つだけです。",
     },
+    crashed: {
+      title: "問題が発生しました",
+      message: "ノートと入力中の内容は残っています。",
+    },
     useHere: "このタブで使う",
   },
   problems: {
@@ -90,6 +94,7 @@ export const ja: Translation = {
     pin: "ピン留め",
     unpin: "ピン留めを外す",
     copy: "本文をコピー",
+    beingEdited: "このノートは編集中です。戻って続けてください。",
     copied: "コピーしました",
     keyPoint: "ポイント",
     deleteTitle: "このノートを削除しますか？",

@@ -3,8 +3,8 @@ import type { Page } from "@playwright/test";
 /** Stored files by path. Bytes are written as arrays of numbers. */
 type BrowserFiles = Record<string, string | number[]>;
 
-/** Writes `changes` into the web build's file store, and returns what it holds if asked to. */
-async function withFiles(page: Page, changes: BrowserFiles | null): Promise<BrowserFiles> {
+/** Replaces the web build's stored files, or given null returns them. */
+async function withFiles(page: Page, replacement: BrowserFiles | null): Promise<BrowserFiles> {
   return page.evaluate(
     (files) =>
       new Promise<BrowserFiles>((resolve, reject) => {
@@ -13,6 +13,7 @@ async function withFiles(page: Page, changes: BrowserFiles | null): Promise<Brow
         opening.onsuccess = () => {
           const transaction = opening.result.transaction("files", "readwrite");
           const store = transaction.objectStore("files");
+          if (files) store.clear();
           for (const [path, content] of Object.entries(files ?? {})) {
             store.put(typeof content === "string" ? content : new Uint8Array(content), path);
           }
@@ -32,7 +33,7 @@ async function withFiles(page: Page, changes: BrowserFiles | null): Promise<Brow
           };
         };
       }),
-    changes,
+    replacement,
   );
 }
 

@@ -6,7 +6,8 @@ import { IconButton } from "@/components/ui/buttons";
 import { Header } from "@/components/ui/screen";
 import type { Note } from "@/core/notebook/records";
 import { deleteNote, togglePin } from "@/core/notes/note_edits";
-import { useAppNavigation, useIsEditedBelow } from "@/hooks/navigation/use_app_navigation";
+import { useAppNavigation } from "@/hooks/navigation/use_app_navigation";
+import { useSoleWriter } from "@/hooks/notes/use_sole_writer";
 import { commit } from "@/stores/notebook/notebook_store";
 import { confirmDelete } from "@/stores/ui/question_store";
 import { showToast } from "@/stores/ui/toast_store";
@@ -14,8 +15,7 @@ import { showToast } from "@/stores/ui/toast_store";
 export function NoteHeader({ note }: { note: Note }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  // Two editors of one note would write over each other's draft.
-  const isBeingEdited = useIsEditedBelow(note.id);
+  const startWriting = useSoleWriter(note.id);
   const remove = async (): Promise<void> => {
     if (await confirmDelete(t("note.deleteTitle"), t("note.deleteMessage")))
       void commit(deleteNote(note));
@@ -40,14 +40,12 @@ export function NoteHeader({ note }: { note: Note }): ReactElement {
         testID="note-pin"
         onPress={() => void commit(togglePin(note))}
       />
-      {!isBeingEdited && (
-        <IconButton
-          icon="edit"
-          label={t("note.edit")}
-          testID="note-edit"
-          onPress={() => navigation.navigate("NoteEditor", { id: note.id })}
-        />
-      )}
+      <IconButton
+        icon="edit"
+        label={t("note.edit")}
+        testID="note-edit"
+        onPress={() => startWriting(() => navigation.navigate("NoteEditor", { id: note.id }))}
+      />
     </Header>
   );
 }

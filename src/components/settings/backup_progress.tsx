@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/buttons";
 import { ProgressBar } from "@/components/ui/progress_bar";
-import { ScreenSheet } from "@/components/ui/sheet";
+import { Sheet } from "@/components/ui/sheet";
 import { backupStore, cancelBackup } from "@/stores/backup/backup_store";
 
 export function BackupProgress(): ReactElement | null {
@@ -14,7 +14,7 @@ export function BackupProgress(): ReactElement | null {
   const title = t(`backup.${step}`);
   return (
     // A stray tap outside should not cost minutes of work, so only the button cancels.
-    <ScreenSheet title={title} onDismiss={() => undefined}>
+    <Sheet title={title} onDismiss={() => undefined}>
       <ProgressBar fraction={fraction} label={title} />
       <Button
         look="plain"
@@ -23,6 +23,6 @@ export function BackupProgress(): ReactElement | null {
         disabled={step === "importing"}
         onPress={cancelBackup}
       />
-    </ScreenSheet>
+    </Sheet>
   );
 }

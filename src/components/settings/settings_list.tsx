@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -27,6 +28,7 @@ const PRIVACY_PARAGRAPHS = ["stored", "network", "deviceBackup"] as const;
 export function SettingsList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isInFront = useIsFocused();
   const { language, lastExportAt } = useNotebook(settingsOf);
   const lastExport = lastExportAt
     ? t("backup.lastExport", {
@@ -94,7 +96,7 @@ export function SettingsList(): ReactElement {
           </Card>
         </Column>
       </ScrollArea>
-      <BackupProgress />
+      {isInFront && <BackupProgress />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/buttons";
@@ -11,9 +11,11 @@ import type { BlockedPhase } from "@/stores/notebook/notebook_store";
 export function BlockedScreen({
   phase,
   onRetry,
+  children,
 }: {
-  phase: BlockedPhase;
+  phase: BlockedPhase | "crashed";
   onRetry(): void;
+  children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -27,6 +29,7 @@ export function BlockedScreen({
             label={t(phase === "elsewhere" ? "store.useHere" : "store.retry")}
             onPress={onRetry}
           />
+          {children}
         </EmptyState>
       </ScrollArea>
     </Screen>

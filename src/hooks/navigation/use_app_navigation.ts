@@ -1,10 +1,4 @@
-import {
-  StackActions,
-  useIsFocused,
-  useNavigation,
-  useNavigationState,
-  useRoute,
-} from "@react-navigation/native";
+import { StackActions, useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 
@@ -47,16 +41,7 @@ export function useCloseWhen(isGone: boolean): void {
   }, [isGone, isInFront, navigation]);
 }
 
-/** Whether the note's editor is open under this screen, as after a share came in on top of it. */
-export function useIsEditedBelow(id: string): boolean {
-  const { key } = useRoute();
-  return useNavigationState(({ routes }) => {
-    const editor = routes.findIndex((route) => route.name === "NoteEditor" && showsNote(route, id));
-    return editor >= 0 && editor < routes.findIndex((route) => route.key === key);
-  });
-}
-
-function showsNote(route: { name: string; params?: object }, id: string): boolean {
+export function showsNote(route: { name: string; params?: object }, id: string): boolean {
   const { name, params } = route;
   return (
     (name === "NoteDetail" || name === "NoteEditor") &&
