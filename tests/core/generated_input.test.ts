@@ -74,6 +74,7 @@ test("any page reads the same in any chunks, and names only web images", () => {
     "<meta charset=sjis>",
     "<meta charset=utf-16>",
     "<meta charset=x-none>",
+    '<meta http-equiv=content-type content="text/html; charset=">',
     "<svg>",
     "</svg>",
     "<script>",

@@ -54,6 +54,7 @@ test.each([
 test.each([
   ["the header", "text/html; charset=Shift_JIS", ""],
   ["a meta tag", "text/html", '<meta charset="shift_jis">'],
+  ["an XML declaration", "text/html", '<?xml version="1.0" encoding="Shift_JIS"?>'],
   ["the header over the tag", 'text/html;charset="sjis"', '<meta charset="utf-8">'],
 ])("the charset comes from %s", (_source, contentType, meta) => {
   const putter = Buffer.from("8370835e815b", "hex");
