@@ -79,7 +79,12 @@ const ACTIONS = {
   },
 };
 
-const open = (files) => OpenNotebook.open(files, "whole", new JsonRepository(files, SIZES));
+async function open(files) {
+  const store = await OpenNotebook.open(files, "newest", new JsonRepository(files, SIZES));
+  await store.readRest();
+  return store;
+}
+
 const stateOf = (store) => JSON.stringify(tablesOf(store.notebook));
 
 /** Returns the states that a restart may find: the last one reported as saved, or a later one. */
