@@ -6,6 +6,7 @@ import { readProblem } from "@/core/text/rules";
 const DATE_STYLES = {
   day: { year: "numeric", month: "short", day: "numeric" },
   dayInYear: { month: "short", day: "numeric" },
+  dayInDigits: { year: "numeric", month: "numeric", day: "numeric" },
   month: { year: "numeric", month: "long" },
   moment: { year: "numeric", month: "short", day: "numeric", hour: "numeric", minute: "2-digit" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -28,11 +29,10 @@ export function formatDate(
 
 /** Leaves out the year when it is this one. */
 export function formatShortDate(date: Date, language: Language): string {
-  return formatDate(
-    date,
-    date.getFullYear() === new Date().getFullYear() ? "dayInYear" : "day",
-    language,
-  );
+  const isThisYear = date.getFullYear() === new Date().getFullYear();
+  // Written out, a Japanese date is long and can wrap in the middle.
+  const withYear = language === "ja" ? "dayInDigits" : "day";
+  return formatDate(date, isThisYear ? "dayInYear" : withYear, language);
 }
 
 /** Pads a value that is already rounded to `decimals`. */

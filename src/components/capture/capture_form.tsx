@@ -31,7 +31,6 @@ const CANCEL_WIDTH = 72;
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: 8, gap: 14 },
   url: { paddingHorizontal: 4 },
-  note: { height: 84 },
 });
 
 function SharedContent({ share }: { share: PendingShare }): ReactElement {
@@ -114,7 +113,7 @@ export function CaptureForm({
             testID="capture-note"
             value={ownWords}
             onChangeText={type}
-            style={styles.note}
+            lines={2}
           />
         </Labelled>
       </ScrollView>

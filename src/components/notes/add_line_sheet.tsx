@@ -50,7 +50,7 @@ export function AddLineSheet({ note, headingIndex, onDone }: AddLineSheetProps):
         testID="add-line-text"
         initialText={text}
         onChangeText={type}
-        style={{ height: 104 }}
+        lines={3}
       />
       {over > 0 && <Notice message={t("problems.tooLong", { count: over })} />}
       <Row gap={8} flexWrap="wrap">

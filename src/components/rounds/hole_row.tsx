@@ -15,7 +15,6 @@ import type { RoundControl } from "@/hooks/rounds/use_round_editor";
 
 const styles = StyleSheet.create({
   strokes: { width: 60, paddingHorizontal: 0, textAlign: "center" },
-  note: { height: 76 },
 });
 
 export function HoleRow({
@@ -83,7 +82,7 @@ export function HoleRow({
             label={t("rounds.holeNote", { hole })}
             placeholder={t("rounds.holeNote", { hole })}
             testID={`round-note-${hole}`}
-            style={styles.note}
+            lines={2}
           />
           <FieldCounter {...notePlace} limit={LIMITS.holeNote} />
           <FieldProblem {...notePlace} />
