@@ -85,11 +85,20 @@ test("the draft of an old note reopens as an edit of that note", async ({ app, p
   await expect(page.getByRole("heading", { name: "Oldest" })).toBeVisible();
 });
 
-test("damage among the older notes falls back, or stops the app if no copy is left", async ({
+test("a share is kept when the older notes turn out unreadable, and another tab can take over", async ({
   app,
+  page,
+  context,
 }) => {
   await app.open(NOTEBOOK, { [part(1)]: "{", [part(2)]: "{" });
+  await page.goto("/?text=Stay low");
   await expect(app.text("The notebook can't be read")).toBeVisible();
+  await app.waitForDisk("Stay low");
+  await (await context.newPage()).goto("/");
+  await expect(app.text("The notebook is open in another tab")).toBeVisible();
+});
+
+test("damage among the older notes falls back to the last good copy", async ({ app }) => {
   await app.open(NOTEBOOK, { [part(2)]: "{" });
   await expect(app.text(/last good copy/)).toBeVisible();
   await app.id("notes-search").fill("oldest");

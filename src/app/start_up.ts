@@ -60,7 +60,7 @@ async function open(): Promise<void> {
   if (!isListening) listenToDevice();
   isListening = true;
   notebookStore.setState({ phase: "open" });
-  void readOlderNotes(flushDrafts);
+  void readOlderNotes();
   setTimeout(() => {
     if (isOpen()) void previews().resume();
     tidy();

@@ -86,6 +86,37 @@ test.each([
   expect(parts(files)).toEqual(expect.arrayContaining(kept));
 });
 
+test("a change that the fallback cannot read again is stored from memory", async () => {
+  const first = await open(await storedInParts(), "whole");
+  await first.commit(putNotes({ body: "h" }));
+  const files = first.files.afterRestart();
+  const store = await OpenNotebook.open(files, "newest");
+  const change = [...files.contents.keys()].pop();
+  files.contents.set(change, "");
+  jest.spyOn(files, "readText").mockRejectedValueOnce(new Error("Busy"));
+  await store.readRest();
+  await store.tidy();
+  expect(bodies((await restart(store)).notebook.notes.list())).toBe("hgfedcba");
+});
+
+test("kills in the middle of a snapshot leave no growing pile of parts", async () => {
+  let files = await storedInParts();
+  const counts = [];
+  for (let launch = 0; launch < 3; launch++) {
+    const store = await open(files, "whole");
+    await store.commit(putNotes({ id: "same" }));
+    const { rename } = files;
+    files.rename = async (from, to) => {
+      files.isDead = to.includes("snapshot");
+      await rename.call(files, from, to);
+    };
+    await store.tidy();
+    counts.push(parts(files).length);
+    files = files.afterRestart();
+  }
+  expect(counts).toEqual([8, 8, 8]);
+});
+
 test("when no copy of the older notes can be read, no file changes", async () => {
   const files = await storedInParts();
   parts(files).forEach((path) => files.contents.set(path, ""));

@@ -7,7 +7,6 @@ import { Header } from "@/components/ui/screen";
 import type { Note } from "@/core/notebook/records";
 import { deleteNote, togglePin } from "@/core/notes/note_edits";
 import { useAppNavigation } from "@/hooks/navigation/use_app_navigation";
-import { useSoleWriter } from "@/hooks/notes/use_sole_writer";
 import { commit } from "@/stores/notebook/notebook_store";
 import { confirmDelete } from "@/stores/ui/question_store";
 import { showToast } from "@/stores/ui/toast_store";
@@ -15,7 +14,6 @@ import { showToast } from "@/stores/ui/toast_store";
 export function NoteHeader({ note }: { note: Note }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const startWriting = useSoleWriter(note.id);
   const remove = async (): Promise<void> => {
     if (await confirmDelete(t("note.deleteTitle"), t("note.deleteMessage")))
       void commit(deleteNote(note));
@@ -44,7 +42,7 @@ export function NoteHeader({ note }: { note: Note }): ReactElement {
         icon="edit"
         label={t("note.edit")}
         testID="note-edit"
-        onPress={() => startWriting(() => navigation.navigate("NoteEditor", { id: note.id }))}
+        onPress={() => navigation.navigate("NoteEditor", { id: note.id })}
       />
     </Header>
   );

@@ -19,7 +19,6 @@ import { useCategoryName } from "@/hooks/labels/use_labels";
 import { useAppNavigation, useCloseWhen } from "@/hooks/navigation/use_app_navigation";
 import { useNotebook } from "@/hooks/notebook/use_notebook";
 import { useScrollToMatch } from "@/hooks/notes/use_scroll_to_match";
-import { useSoleWriter } from "@/hooks/notes/use_sole_writer";
 import { formatDate } from "@/i18n/formats";
 import { openLink, startNextPractice } from "@/stores/notes/note_actions";
 import { connectionStore, previews } from "@/stores/previews/preview_store";
@@ -86,7 +85,6 @@ function OpenNote({ note, words }: { note: Note; words: readonly string[] }): Re
   const isOnline = useStore(connectionStore, (state) => state.isOnline);
   const [adding, setAdding] = useState<{ headingIndex: number | null } | null>(null);
   const { id, url, preview } = note;
-  const startWriting = useSoleWriter(id);
   const view = readingView(note.body);
   const match = firstMatch(view, words);
   const { scroller, content, line, onLayout } = useScrollToMatch(match?.depth ?? 0);
@@ -95,8 +93,7 @@ function OpenNote({ note, words }: { note: Note; words: readonly string[] }): Re
     if (isOnline) void previews().load(id);
   }, [id, isOnline]);
 
-  const addUnder = (headingIndex: number | null): void =>
-    startWriting(() => setAdding({ headingIndex }));
+  const addUnder = (headingIndex: number | null): void => setAdding({ headingIndex });
   const practiseAgain = (): void => {
     // The new note has this button in the same place, where a double tap would land.
     if (Math.abs(Date.now() - Date.parse(note.createdAt)) < DOUBLE_TAP_MS) return;

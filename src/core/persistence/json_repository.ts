@@ -39,6 +39,8 @@ export class JsonRepository implements NotebookRepository {
   private sinceSnapshot: RecentChange[] = [];
   private sequence = 0;
   private snapshotSequences: number[] = [];
+  /** After damage, memory may hold the only copy of a change. */
+  private foundDamage = false;
 
   constructor(
     private readonly files: FileStore,
@@ -68,6 +70,7 @@ export class JsonRepository implements NotebookRepository {
       kind === "snapshot" ? sequence : [],
     );
     this.sinceSnapshot = sinceSnapshot;
+    this.foundDamage = damaged.length > 0;
     this.sequence = names.reduce((highest, name) => Math.max(highest, sequenceOf(name)), 0);
     return { ...loaded, damagedFiles: keptAside.size };
   }
@@ -85,10 +88,9 @@ export class JsonRepository implements NotebookRepository {
   async compact(notebook: Notebook): Promise<void> {
     const { compactAtChanges = COMPACT_AT_CHANGES } = this.sizes;
     const edits = this.sinceSnapshot.reduce((sum, change) => sum + change.keys.length, 0);
-    const hasNoSpare = this.snapshotSequences.length === 1;
-    if (hasNoSpare || this.sinceSnapshot.length >= compactAtChanges || edits >= COMPACT_AT_EDITS) {
-      await this.writeSnapshot(notebook);
-    }
+    const lacksCopy = this.foundDamage || this.snapshotSequences.length === 1;
+    const hasPiledUp = this.sinceSnapshot.length >= compactAtChanges || edits >= COMPACT_AT_EDITS;
+    if (lacksCopy || hasPiledUp) await this.writeSnapshot(notebook);
   }
 
   private async writeFile(file: StoredFile, text: string): Promise<void> {
@@ -100,15 +102,19 @@ export class JsonRepository implements NotebookRepository {
 
   private async writeSnapshot(notebook: Notebook): Promise<void> {
     const sequence = ++this.sequence;
+    const isLeftOver = (file: StoredFile): boolean => !this.isNeeded(file);
+    // Parts that a kill left without their snapshot.
+    await this.removeFiles(isLeftOver);
     try {
       for (const [kind, text] of encodeSnapshot(tablesOf(notebook), this.sizes.notesPerFile)) {
         await this.writeFile({ sequence, kind }, text);
       }
       this.snapshotSequences = [...this.snapshotSequences, sequence].slice(-SNAPSHOTS_KEPT);
       this.sinceSnapshot = [];
+      this.foundDamage = false;
     } finally {
       // After a failure too, or half a snapshot would take the room that the next change needs.
-      await this.removeFiles((file) => !this.isNeeded(file));
+      await this.removeFiles(isLeftOver);
     }
   }
 

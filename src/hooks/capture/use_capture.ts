@@ -8,11 +8,12 @@ import { existingCategoryId, settingsOf } from "@/core/notebook/notebook";
 import type { Note, PendingShare } from "@/core/notebook/records";
 import { isBlank } from "@/core/text/length";
 import { useDraftWriter } from "@/hooks/drafts/use_draft_writer";
-import { useAppNavigation, useScreenExits } from "@/hooks/navigation/use_app_navigation";
+import { showsNote, useAppNavigation, useScreenExits } from "@/hooks/navigation/use_app_navigation";
 import { useNotebook } from "@/hooks/notebook/use_notebook";
 import { discardCapture, forgetSourceApp, saveCapture } from "@/stores/capture/capture_actions";
 import { commit, currentNotebook, whenWhole } from "@/stores/notebook/notebook_store";
 import { ask, confirmDiscard } from "@/stores/ui/question_store";
+import { showToast } from "@/stores/ui/toast_store";
 
 interface CaptureState {
   categoryId: string | null;
@@ -54,10 +55,20 @@ export function useCapture(share: PendingShare): CaptureState {
     });
 
   const openNote = (id: string): void => {
-    forgetSourceApp();
+    const { shares, noteDrafts } = currentNotebook();
+    const { routes } = navigation.getState();
     // The user's own words keep the share waiting underneath.
     const isDone = isBlank(ownWords);
-    if (isDone && currentNotebook().shares.list().length === 1) exits.closeToNote(id);
+    const closes = isDone && shares.list().length === 1;
+    const isUnderneath = routes.slice(-2).some((route) => showsNote(route, id));
+    const isBeingEdited =
+      noteDrafts.get(id) !== undefined ||
+      routes.some((route) => route.name === "NoteEditor" && showsNote(route, id));
+    // The open editor would write over whatever was changed in a second view of its note.
+    if (isBeingEdited && !(closes && isUnderneath)) return showToast(t("capture.beingEdited"));
+
+    forgetSourceApp();
+    if (closes) exits.closeToNote(id);
     else navigation.push("NoteDetail", { id });
     if (isDone) void commit([drop("shares", share.id)]);
   };

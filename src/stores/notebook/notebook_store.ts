@@ -47,17 +47,14 @@ function block(error: unknown): void {
 }
 
 /** Reads the notes that the first screen did not wait for. */
-export async function readOlderNotes(collectUnsaved: () => void): Promise<void> {
+export async function readOlderNotes(): Promise<void> {
   const opened = openedNotebook();
   try {
     await opened.readRest();
   } catch (error) {
+    // It stays open for writing, so that drafts and new shares are there after Try again.
     const state = notebookStore.getState();
-    if (state.opened !== opened || state.phase !== "open") return;
-    collectUnsaved();
-    await opened.flush();
-    opened.close();
-    block(error);
+    if (state.opened === opened && state.phase === "open") block(error);
   }
 }
 
@@ -79,9 +76,12 @@ export async function openNotebook(collectUnsaved: () => void): Promise<boolean>
   try {
     await files.becomeWriter(handOver).finally(() => clearTimeout(waiting));
     notebookStore.setState({ phase: "opening" });
+    const earlier = notebookStore.getState().opened;
+    await earlier?.flush();
     const opened = await OpenNotebook.open(files, "newest");
     // A draft's editor opens at once, and its note may be an old one.
     if (opened.notebook.noteDrafts.list().length > 0) await opened.readRest();
+    earlier?.close();
     opened.onChange = () => notebookStore.setState({ saveFailed: opened.saveFailed });
     notebookStore.setState({ opened, saveFailed: false });
     return true;
