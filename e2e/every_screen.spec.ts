@@ -93,6 +93,7 @@ async function tour(app: App, web, language: "en" | "ja", stop: (name: string) =
   await app.id("tab-settings").click();
   await stop("settings");
   await app.choose("backup-import", jpegFile(picture));
+  await expect(app.button("OK")).toBeVisible();
   await stop("bad-backup");
   await app.button("OK").click();
   await app.choose("backup-import", "tests/fixtures/spec_backup.json");

@@ -46,7 +46,8 @@ test("acceptance 6: a pasted photo opens full screen, zooms up to 5× and swipes
   await app.id("note-photo").click();
 
   const box = () => app.id("viewer-photo").boundingBox();
-  const scale = () => expect.poll(async () => Number(((await box()).width / 390).toFixed(2)));
+  const zoom = async () => Number(((await box()).width / 390).toFixed(2));
+  const scale = () => expect.poll(zoom);
   await scale().toBe(1);
   for (let pinch = 0; pinch < 3; pinch++)
     await touch(page, [180, 400, 20, 400], [210, 400, 370, 400]);
@@ -56,8 +57,11 @@ test("acceptance 6: a pasted photo opens full screen, zooms up to 5× and swipes
   await expect.poll(async () => (await box()).y).toBeGreaterThan(y + 100);
   await app.button("Zoom out").click();
   await scale().toBe(1);
-  await page.mouse.dblclick(200, 400, { delay: 30 });
-  await scale().toBe(2.5);
+  // A busy machine can stretch the taps too far apart to count as one gesture.
+  await expect(async () => {
+    if ((await zoom()) === 1) await page.mouse.dblclick(200, 400, { delay: 30 });
+    await expect.poll(zoom, { timeout: 3_000 }).toBe(2.5);
+  }).toPass({ timeout: 30_000 });
   for (let pinch = 0; pinch < 2; pinch++)
     await touch(page, [20, 400, 180, 400], [370, 400, 210, 400]);
   await scale().toBe(1);

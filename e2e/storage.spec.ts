@@ -5,6 +5,7 @@ import { notebookFiles } from "../tools/notebook_files";
 import { writeBrowserFiles } from "../tools/web/browser_files";
 import { App, expect, test } from "./support/app";
 
+const DRAFT_DELAY_MS = 600;
 const NEWEST = "notebook/00000002.snapshot.json";
 
 test("a failed write is shown until a tap saves it, and only then says Saved", async ({
@@ -24,7 +25,10 @@ test("a failed write is shown until a tap saves it, and only then says Saved", a
   await expect(app.id("note-row")).toHaveCount(1);
   await expect(app.text(/^Saved/)).toHaveCount(0);
 
-  await page.evaluate(() => (sessionStorage.hasRoom = "yes"));
+  // With the tap itself, or the launch's housekeeping could save first.
+  await page.evaluate(() =>
+    addEventListener("click", () => (sessionStorage.hasRoom = "yes"), true),
+  );
   await app.text("Couldn't save, try again").click();
   await expect(app.text("Saved to Uncategorized")).toBeVisible();
   await expect(app.id("save-retry")).toHaveCount(0);
@@ -66,6 +70,7 @@ test("a screen that crashes loses no typing, and the notebook can still be expor
   app,
   page,
 }) => {
+  await app.stopTimersOf(DRAFT_DELAY_MS);
   await app.open(putNotes({ body: "Kept" }));
   await app.id("note-add").click();
   await app.id("editor-body").fill("Half a thought");
@@ -81,6 +86,7 @@ test("a second tab takes over with everything that the first had typed", async (
   app,
   context,
 }) => {
+  await app.stopTimersOf(DRAFT_DELAY_MS);
   await app.open();
   await app.id("note-add").click();
   await app.id("editor-body").fill("Typed in the first tab");

@@ -39,6 +39,7 @@ for (const [locale, colorScheme] of [
       await app.id("capture-save").click();
       await stop("duplicate", "capture-save-again");
       await app.id("capture-save-again").click();
+      await expect(app.id("toast")).toBeVisible();
       await app.id("note-row").last().click();
       await page.evaluate(() => (IDBObjectStore.prototype.put = undefined));
       await app.id("note-practise-again").click();

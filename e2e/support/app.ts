@@ -62,15 +62,27 @@ export class App {
     }, failingTag);
   }
 
+  /** From the next launch on, timers of this length never fire, however slow the machine is. */
+  async stopTimersOf(ms: number) {
+    await this.page.addInitScript((stopped) => {
+      const { setTimeout } = window;
+      window.setTimeout = (run, delay, ...rest) =>
+        setTimeout(delay === stopped ? () => undefined : run, delay, ...rest);
+    }, ms);
+  }
+
   async files(folder: string) {
     const all = Object.entries(await readBrowserFiles(this.page));
     return Object.fromEntries(all.filter(([path]) => path.startsWith(`${folder}/`)));
   }
 
-  async waitForDisk(text: string) {
+  async waitForDisk(text: string | RegExp) {
     await expect
-      .poll(async () => Object.values(await this.files("notebook")).join())
-      .toContain(text);
+      .poll(async () => {
+        const files = Object.entries(await this.files("notebook"));
+        return files.filter(([path]) => path.endsWith(".json")).join();
+      })
+      .toMatch(text);
   }
 
   async select(start: number, end = start) {

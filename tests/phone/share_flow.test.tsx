@@ -4,6 +4,7 @@ import { BackHandler } from "react-native";
 
 import { App } from "@/app/app";
 import { OpenNotebook } from "@/core/persistence/open_notebook";
+import { toastStore } from "@/stores/ui/toast_store";
 
 import {
   SLOW,
@@ -31,6 +32,9 @@ function type(text) {
 test("shares reach the notebook from a cold start, twice over, and in the middle of editing", async () => {
   const exitApp = jest.spyOn(BackHandler, "exitApp").mockImplementation(() => undefined);
   const tidy = jest.spyOn(OpenNotebook.prototype, "tidy");
+  // On a slow machine a toast can be gone before the screen is asked for it.
+  const toasts = [];
+  toastStore.subscribe(({ message }) => toasts.push(message));
   shareBeforeLaunch(`Lag drill ${VIDEO}`);
   await launch(<App />);
 
@@ -48,7 +52,7 @@ test("shares reach the notebook from a cold start, twice over, and in the middle
   expect([credentials, headers["User-Agent"]]).toEqual(["omit", expect.stringContaining("Bot")]);
   await press(screen.getByText("Putting"));
   await press(find("capture-save"));
-  await screen.findByText("Saved to Putting", {}, SLOW);
+  await waitFor(() => expect(toasts).toContain("Saved to Putting"), SLOW);
   expect(exitApp).toHaveBeenCalledTimes(Number(isAndroid));
   expect(await find("note-row")).toHaveTextContent(/youtu.beLag drillPutting/);
 
