@@ -82,6 +82,49 @@ test("a screen that crashes loses no typing, and the notebook can still be expor
   await expect(app.id("editor-body")).toHaveValue("Half a thought");
 });
 
+test("a draft or share whose screen always crashes locks nobody out, and is kept", async ({
+  app,
+  page,
+}) => {
+  await app.open(putNotes({ body: "Kept" }));
+  await app.id("note-add").click();
+  await app.id("editor-body").fill("Half a thought");
+  await app.waitForDisk("Half a thought");
+  await app.share({ text: "A shared tip" });
+  await page.addInitScript(() => {
+    const { createElement } = document;
+    document.createElement = (tag) => {
+      if (tag === "textarea" && !sessionStorage.mended) throw new Error("Drawing failed");
+      return createElement.call(document, tag);
+    };
+  });
+
+  await app.open();
+  await app.button("Try again").click();
+  await app.button("Go to your notes").click();
+  await app.id("note-row").click();
+  await expect(app.id("note-body")).toContainText("Kept");
+
+  await page.evaluate(() => (sessionStorage.mended = true));
+  await app.open();
+  await expect(app.text("A shared tip")).toBeVisible();
+  await app.id("capture-save").click();
+  await expect(app.id("editor-body")).toHaveValue("Half a thought");
+});
+
+test("a draft that was put aside comes back when its note is opened", async ({ app }) => {
+  await app.open(putNotes({ body: "Kept" }));
+  await app.id("note-row").click();
+  await app.id("note-edit").click();
+  await app.id("editor-body").fill("Kept, and more");
+  await app.crashOnTap("editor-category", "h2");
+  await app.button("Go to your notes").click();
+  await app.id("note-row").click();
+  await expect(app.id("editor-body")).toHaveValue("Kept, and more");
+  await app.id("editor-save").click();
+  await expect(app.id("note-body")).toContainText("Kept, and more");
+});
+
 test("a second tab takes over with everything that the first had typed", async ({
   app,
   context,

@@ -50,6 +50,16 @@ for (const [locale, colorScheme] of [
       await app.crashOnTap("note-add", "textarea");
       await stop("crashed", "empty-state");
 
+      await app.open(putNotes({ body, url: "https://youtu.be/a", preview: aPreview() }));
+      await app.id("note-row").click();
+      await app.id("note-edit").click();
+      await app.id("editor-body").fill("Being edited");
+      await app.waitForDisk("Being edited");
+      await app.share({ text: "https://youtu.be/a" });
+      await app.id("capture-note").fill("30y");
+      await app.id("capture-saved-copy").click();
+      await stop("being-edited", "toast");
+
       await holdReads(page, "photos/");
       const { edits, pictures } = sampleNotebook(locale, await drawPicture(page, 64, 48));
       await app.open(edits, pictures);

@@ -1,17 +1,15 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
-import { ErrorBoundary } from "react-error-boundary";
 import { useStore } from "zustand";
 
 import { BlockedScreen } from "@/components/shell/blocked_screen";
-import { CrashScreen } from "@/components/shell/crash_screen";
 import { StoreNotices } from "@/components/shell/store_notices";
 import { AppProviders } from "@/providers/app_providers";
 import { notebookStore } from "@/stores/notebook/notebook_store";
 import { FONT_FILES } from "@/theme/typography";
 
-import { RootNavigator } from "./root_navigator";
+import { GuardedNavigator } from "./guarded_navigator";
 import { startUp } from "./start_up";
 
 void SplashScreen.preventAutoHideAsync();
@@ -30,9 +28,7 @@ export function App(): ReactElement {
       {isReady &&
         (phase === "open" ? (
           <StoreNotices>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <RootNavigator />
-            </ErrorBoundary>
+            <GuardedNavigator />
           </StoreNotices>
         ) : (
           <BlockedScreen phase={phase} onRetry={startUp} />

@@ -40,15 +40,22 @@ function navigationTheme(scheme: Scheme): Theme {
   return { ...DefaultTheme, dark: scheme === "dark", colors };
 }
 
-export function RootNavigator(): ReactElement {
+function waitingShareIds(): string[] {
+  const { shares } = currentNotebook();
+  return shares.list().map(({ id }) => id);
+}
+
+/** Without `resumes`, drafts and waiting shares stay on disk and their screens are not opened. */
+export function RootNavigator({ resumes }: { resumes: boolean }): ReactElement {
   const { t } = useTranslation();
   const theme = navigationTheme(useContext(SchemeContext));
   const navigation = useNavigationContainerRef<RootRoutes>();
-  const [initialState] = useState(() => restoredState(currentNotebook()));
+  const [initialState] = useState(() => (resumes ? restoredState(currentNotebook()) : undefined));
 
   const newestShareId = useNotebook((notebook) => notebook.shares.list().slice(-1)[0]?.id);
+  const [skippedShareIds] = useState(() => (resumes ? [] : waitingShareIds()));
   const showWaitingShare = (): void => {
-    const isWaiting = currentNotebook().shares.list().length > 0;
+    const isWaiting = waitingShareIds().some((id) => !skippedShareIds.includes(id));
     if (!isWaiting || !navigation.isReady() || navigation.getCurrentRoute()?.name === "Capture")
       return;
     answerQuestion(null);

@@ -45,6 +45,7 @@ export const en = {
       title: "Something went wrong",
       message: "Your notes are safe, and so is what you were typing.",
     },
+    toNotes: "Go to your notes",
     useHere: "Use it here",
   },
   problems: {

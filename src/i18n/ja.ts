@@ -58,6 +58,7 @@ export const ja: Translation = {
       title: "問題が発生しました",
       message: "ノートと入力中の内容は残っています。",
     },
+    toNotes: "ノート一覧へ",
     useHere: "このタブで使う",
   },
   problems: {
@@ -115,7 +116,7 @@ export const ja: Translation = {
     note: "メモ（任意）",
     notePlaceholder: "覚えておきたいことは？",
     cut: "ノートの上限を超えています。最初の{{limit}}文字を保存します。",
-    alreadySaved: "「{{category}}」に保存済みです",
+    alreadySaved: "「{{category}}」に保存済み",
     duplicate: "保存済みです。もう一度保存しますか？",
     saveAgain: "もう一度保存",
     beingEdited: "そのノートは編集中です。この画面を閉じると戻れます。",

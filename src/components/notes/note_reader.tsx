@@ -20,6 +20,7 @@ import { useAppNavigation, useCloseWhen } from "@/hooks/navigation/use_app_navig
 import { useNotebook } from "@/hooks/notebook/use_notebook";
 import { useScrollToMatch } from "@/hooks/notes/use_scroll_to_match";
 import { formatDate } from "@/i18n/formats";
+import { currentNotebook } from "@/stores/notebook/notebook_store";
 import { openLink, startNextPractice } from "@/stores/notes/note_actions";
 import { connectionStore, previews } from "@/stores/previews/preview_store";
 import { GUTTER } from "@/theme/metrics";
@@ -92,6 +93,11 @@ function OpenNote({ note, words }: { note: Note; words: readonly string[] }): Re
   useEffect(() => {
     if (isOnline) void previews().load(id);
   }, [id, isOnline]);
+  // A draft put aside after a crash comes first: a line added here would replace it.
+  useEffect(() => {
+    if (navigation.isFocused() && currentNotebook().noteDrafts.get(id))
+      navigation.push("NoteEditor", { id });
+  }, [id, navigation]);
 
   const addUnder = (headingIndex: number | null): void => setAdding({ headingIndex });
   const practiseAgain = (): void => {

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import type { FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 
 import { BackupProgress } from "@/components/settings/backup_progress";
@@ -8,11 +7,19 @@ import { exportNotebook } from "@/stores/backup/backup_store";
 
 import { BlockedScreen } from "./blocked_screen";
 
-/** Editors write their drafts as they unmount, and trying again reopens them. */
-export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+/**
+ * Editors write their drafts as they unmount, and resuming reopens them. Starting afresh is the
+ * way out when a draft or a share is itself what crashes.
+ */
+export function CrashScreen({
+  onRestart,
+}: {
+  onRestart(how: "resume" | "afresh"): void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
-    <BlockedScreen phase="crashed" onRetry={() => resetErrorBoundary()}>
+    <BlockedScreen phase="crashed" onRetry={() => onRestart("resume")}>
+      <Button look="secondary" label={t("store.toNotes")} onPress={() => onRestart("afresh")} />
       <Button look="secondary" label={t("backup.export")} onPress={exportNotebook} />
       <BackupProgress />
     </BlockedScreen>
