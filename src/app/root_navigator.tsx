@@ -9,6 +9,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useContext, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { useStore } from "zustand";
 
 import { CaptureQueue } from "@/components/capture/capture_queue";
 import { LabelManager } from "@/components/categories/label_manager";
@@ -16,7 +17,7 @@ import { NoteEditor } from "@/components/editor/note_editor";
 import { NoteReader } from "@/components/notes/note_reader";
 import { PhotoViewer } from "@/components/photos/photo_viewer";
 import type { RootRoutes } from "@/config/routes";
-import { useNotebook } from "@/hooks/notebook/use_notebook";
+import { shareArrivals } from "@/stores/capture/capture_actions";
 import { currentNotebook } from "@/stores/notebook/notebook_store";
 import { answerQuestion } from "@/stores/ui/question_store";
 import { PALETTES, type Scheme } from "@/theme/palette";
@@ -40,11 +41,6 @@ function navigationTheme(scheme: Scheme): Theme {
   return { ...DefaultTheme, dark: scheme === "dark", colors };
 }
 
-function waitingShareIds(): string[] {
-  const { shares } = currentNotebook();
-  return shares.list().map(({ id }) => id);
-}
-
 /** Without `resumes`, drafts and waiting shares stay on disk and their screens are not opened. */
 export function RootNavigator({ resumes }: { resumes: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -52,10 +48,11 @@ export function RootNavigator({ resumes }: { resumes: boolean }): ReactElement {
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [initialState] = useState(() => (resumes ? restoredState(currentNotebook()) : undefined));
 
-  const newestShareId = useNotebook((notebook) => notebook.shares.list().slice(-1)[0]?.id);
-  const [skippedShareIds] = useState(() => (resumes ? [] : waitingShareIds()));
+  // Shares that arrived before this navigator are left to its initial state.
+  const arrivals = useStore(shareArrivals);
+  const [earlierArrivals] = useState(arrivals);
   const showWaitingShare = (): void => {
-    const isWaiting = waitingShareIds().some((id) => !skippedShareIds.includes(id));
+    const isWaiting = arrivals > earlierArrivals && currentNotebook().shares.list().length > 0;
     if (!isWaiting || !navigation.isReady() || navigation.getCurrentRoute()?.name === "Capture")
       return;
     answerQuestion(null);
@@ -63,7 +60,7 @@ export function RootNavigator({ resumes }: { resumes: boolean }): ReactElement {
     navigation.dispatch(StackActions.push("Capture"));
   };
   const onShare = useEffectEvent(showWaitingShare);
-  useEffect(() => onShare(), [newestShareId]);
+  useEffect(() => onShare(), [arrivals]);
 
   // No screen is a native modal, which on iOS would cover the sheets and the toast.
   return (

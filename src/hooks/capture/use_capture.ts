@@ -61,9 +61,10 @@ export function useCapture(share: PendingShare): CaptureState {
     const isDone = isBlank(ownWords);
     const closes = isDone && shares.list().length === 1;
     const isUnderneath = routes.slice(-2).some((route) => showsNote(route, id));
-    const isBeingEdited =
-      noteDrafts.get(id) !== undefined ||
-      routes.some((route) => route.name === "NoteEditor" && showsNote(route, id));
+    const hasDraft = noteDrafts.get(id) !== undefined;
+    const isBeingEdited = routes.some(
+      (route) => showsNote(route, id) && (hasDraft || route.name === "NoteEditor"),
+    );
     // The open editor would write over whatever was changed in a second view of its note.
     if (isBeingEdited && !(closes && isUnderneath)) return showToast(t("capture.beingEdited"));
 

@@ -1,3 +1,5 @@
+import { createStore } from "zustand/vanilla";
+
 import { lightHaptic } from "@/api/haptics";
 import { newId } from "@/api/ids";
 import { shares } from "@/api/shares/shares";
@@ -11,6 +13,9 @@ import { savedToMessage } from "@/stores/notes/category_names";
 import { previews } from "@/stores/previews/preview_store";
 import { showToast, toastWhenSaved } from "@/stores/ui/toast_store";
 
+/** Counts every share, also one that is already waiting and so leaves the queue as it was. */
+export const shareArrivals = createStore<number>()(() => 0);
+
 // A share found in the queue at launch has no source app waiting behind it.
 let hasSourceApp = false;
 
@@ -22,6 +27,7 @@ export async function acceptShare(content: SharedContent): Promise<void> {
   flushDrafts();
   const id = newId();
   void commit(receiveShare(currentNotebook(), id, content));
+  shareArrivals.setState((count) => count + 1);
   hasSourceApp = currentNotebook().shares.list().length > 0;
   if (!hasSourceApp) showToast(i18n.t("capture.nothing"));
   void previews().load(id);
